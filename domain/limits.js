@@ -1,0 +1,23 @@
+/** Input limits. Text lengths are in UTF-16 code units. */
+export const LIMITS = {
+  codeLength: 60,
+  nameLength: 80,
+  speciesLength: 60,
+  baitTypeLength: 60,
+  notesLength: 2000,
+  voidReasonLength: 200,
+  emailLength: 254,
+  minPasswordLength: 10,
+  passwordLength: 200,
+  checkIntervalDays: 365,
+  catchCount: 999,
+  baitUsedG: 100_000,
+  durationMinutes: 24 * 60,
+  accuracyM: 20_000_000,
+  photosPerEvent: 10,
+  photosPerAsset: 30,
+  photoBytes: 10 * 1024 * 1024,
+  pushItems: 200,
+  pushBytes: 4 * 1024 * 1024,
+  assetsPerAssignment: 2000,
+};
