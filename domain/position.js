@@ -7,7 +7,7 @@ export const ACCURACY_WARNING_M = 30;
 
 /** Returns `fix` if it is from the last 60 seconds, and null otherwise. */
 export function getFreshFix(fix, nowMs) {
-  return fix && nowMs - fix.timestampMs <= MAX_FIX_AGE_MS ? fix : null;
+  return fix && Math.abs(nowMs - fix.timestampMs) <= MAX_FIX_AGE_MS ? fix : null;
 }
 
 /** Returns the stored form of a position: 6 decimal places (about 0.1 m) and accuracy to 0.1 m. */

@@ -34,6 +34,7 @@ function createTable(getKey) {
   return {
     put: putRecord,
     get: (id) => recordsById.get(id),
+    getCount: () => recordsById.size,
     list: () => Array.from(recordsById.values()),
     listByKey: (key) => groupsByKey.get(key)?.slice() ?? [],
   };
