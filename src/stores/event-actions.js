@@ -1,0 +1,42 @@
+import { getEventPosition } from "../../domain/position.js";
+import { toTimestamp } from "../../domain/time.js";
+
+/**
+ * Saves a new event with the photos of `draft`. Resolves to its id.
+ *
+ * The event occurs now unless `fields.occurredAt` is given. Its position is `fix` if that is fresh,
+ * otherwise its asset's, otherwise `fields.lat` and `fields.lng`.
+ */
+export function createEvent(workspace, { projectId, fields, fix = null, draft }) {
+  const { clock, random } = workspace.services;
+  const nowMs = clock.getNowMs();
+  const asset = workspace.projectStore.getProject(projectId).assets.get(fields.assetId);
+  const payload = {
+    occurredAt: toTimestamp(nowMs),
+    ...fields,
+    ...getEventPosition({ fix, fallback: asset ?? fields, nowMs }),
+    id: random.createId(),
+    projectId,
+    photoIds: draft?.photos.map((photo) => photo.id),
+  };
+  return workspace.saveWrite({ entity: "event", op: "create", payload, draft });
+}
+
+/** Replaces the notes of the user's own event, within 24 hours of saving it. */
+export function editEventNotes(workspace, { projectId, id, notes, draft }) {
+  return workspace.saveWrite({
+    entity: "event",
+    op: "update",
+    payload: { id, projectId, notes },
+    draft,
+  });
+}
+
+/** Voids an event. Voiding is final. */
+export function voidEvent(workspace, { projectId, id, voidReason }) {
+  return workspace.saveWrite({
+    entity: "event",
+    op: "void",
+    payload: { id, projectId, voidReason },
+  });
+}

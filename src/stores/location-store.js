@@ -1,0 +1,116 @@
+import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
+
+import { getFreshFix, MAX_FIX_AGE_MS } from "../../domain/position.js";
+
+// The receiver keeps running this long after its last user, so it does not restart between screens.
+const STOP_DELAY_MS = 5_000;
+const MIN_LIVE_INTERVAL_MS = 500;
+const MAX_LIVE_DRIFT_MS = 2_000;
+
+/**
+ * A fix can be dated by satellite time, which a wrong phone clock does not match. Two fixes that
+ * arrive as far apart as their timestamps are live, whereas a cached fix arrives at once.
+ */
+function isLiveReading(reading, previous) {
+  if (!previous) return false;
+  const fixIntervalMs = reading.timestampMs - previous.timestampMs;
+  const arrivalIntervalMs = reading.receivedAtMs - previous.receivedAtMs;
+  return (
+    Math.min(fixIntervalMs, arrivalIntervalMs) >= MIN_LIVE_INTERVAL_MS &&
+    Math.abs(fixIntervalMs - arrivalIntervalMs) <= MAX_LIVE_DRIFT_MS
+  );
+}
+
+/** Creates the store of `{ access, fix }`. `fix` is null unless it is from the last 60 seconds. */
+export function createLocationStore({ services }) {
+  const { location, clock } = services;
+  const store = createStore(() => ({ access: "undetermined", fix: null }));
+  const runExclusive = pLimit(1);
+  let userCount = 0;
+  let stopWatch = null;
+  let previousReading = null;
+  let expiryTimer = null;
+  let stopTimer = null;
+
+  function dropExpiredFix() {
+    store.setState(({ fix }) => ({ fix: getFreshFix(fix, clock.getNowMs()) }));
+  }
+
+  function handleFix(rawFix) {
+    const nowMs = clock.getNowMs();
+    const reading = { timestampMs: rawFix.timestampMs, receivedAtMs: nowMs };
+    const fix = isLiveReading(reading, previousReading)
+      ? { ...rawFix, timestampMs: nowMs }
+      : getFreshFix(rawFix, nowMs);
+    previousReading = reading;
+    if (!fix) return;
+
+    store.setState({ fix });
+    clearTimeout(expiryTimer);
+    expiryTimer = setTimeout(
+      () => store.setState({ fix: null }),
+      fix.timestampMs + MAX_FIX_AGE_MS - nowMs,
+    );
+  }
+
+  // iOS reports that location services were switched off only to the watch's error handler.
+  async function handleWatchError() {
+    store.setState({ access: await location.getAccess() });
+  }
+
+  function endWatch() {
+    stopWatch?.();
+    stopWatch = null;
+    previousReading = null;
+  }
+
+  async function updateWatch() {
+    if (userCount === 0) return endWatch();
+
+    let access = await location.getAccess();
+    if (access === "undetermined" && store.getState().access === "undetermined")
+      access = await location.requestAccess();
+    // A dismissed prompt counts as a denial, so that returning to the app does not ask in a loop.
+    store.setState({ access: access === "undetermined" ? "denied" : access });
+
+    if (access === "granted" || access === "approximate") {
+      stopWatch ??= await location.watchPosition({ onFix: handleFix, onError: handleWatchError });
+    } else {
+      endWatch();
+      store.setState({ fix: null });
+    }
+  }
+
+  function scheduleWatchUpdate() {
+    return runExclusive(updateWatch).catch(() => store.setState({ access: "servicesOff" }));
+  }
+
+  return {
+    ...store,
+
+    /** Keeps the receiver running until the returned function is called. */
+    acquireWatch() {
+      userCount += 1;
+      scheduleWatchUpdate();
+      return () => {
+        userCount -= 1;
+        clearTimeout(stopTimer);
+        if (stopWatch) stopTimer = setTimeout(scheduleWatchUpdate, STOP_DELAY_MS);
+        else scheduleWatchUpdate();
+      };
+    },
+
+    /** Call on return to the foreground: timers were suspended and settings may have changed. */
+    refreshAccess() {
+      dropExpiredFix();
+      return scheduleWatchUpdate();
+    },
+
+    stopWatching() {
+      clearTimeout(stopTimer);
+      clearTimeout(expiryTimer);
+      endWatch();
+    },
+  };
+}
