@@ -23,7 +23,10 @@ function prepareFile(path) {
 /** Moves the file at `sourceUri` to `path`, replacing any file there. */
 export function moveFileAtomically(sourceUri, path) {
   const source = new File(sourceUri);
-  if (!source.exists) throw new Error(`sourceUri must be an existing file, got ${sourceUri}`);
+  // Android's picker returns the user's original, as a content URI, for an item of unknown type.
+  if (!sourceUri.startsWith("file:") || !source.exists) {
+    throw new Error(`sourceUri must be the file URI of an existing file, got ${sourceUri}`);
+  }
 
   const target = prepareFile(path);
   // moveSync points `source` at the new location.
