@@ -20,7 +20,7 @@ export function mergeFields({ record, fields, writtenAt }) {
     if (writtenAt >= (merged.fieldUpdatedAt[field] ?? record.createdAt)) {
       merged[field] = value;
       merged.fieldUpdatedAt[field] = writtenAt;
-    } else if (value !== record[field]) {
+    } else if (JSON.stringify(value) !== JSON.stringify(record[field])) {
       staleFields.push(field);
     }
   }

@@ -1,28 +1,33 @@
 import { createLocationStore } from "./location-store.js";
 import { createSessionStore } from "./session-store.js";
 
-/** Creates the stores that exist before sign-in. The session store opens the user's workspace. */
-export function createAppStores({ services }) {
+const storesByServices = new WeakMap();
+
+function startAppStores(services) {
   const session = createSessionStore({ services });
   const location = createLocationStore({ services });
-  let unsubscribe = null;
+  const unsubscribe = services.appState.subscribe((isActive) => {
+    if (isActive) location.refreshAccess();
+  });
 
   return {
     services,
     session,
     location,
+    sessionRestored: session.restoreSession(),
 
-    startStores() {
-      unsubscribe = services.appState.subscribe((isActive) => {
-        if (isActive) location.refreshAccess();
-      });
-      return session.restoreSession();
-    },
-
-    stopStores() {
+    async stopStores() {
       unsubscribe();
-      location.stopWatching();
-      return session.closeConnection();
+      await Promise.all([location.stopWatching(), session.closeConnection()]);
     },
   };
+}
+
+/**
+ * Returns the stores that exist before sign-in, starting them on the first call. They outlive the
+ * React tree, which Android can unmount and mount again while the camera is open.
+ */
+export function getAppStores(services) {
+  if (!storesByServices.has(services)) storesByServices.set(services, startAppStores(services));
+  return storesByServices.get(services);
 }

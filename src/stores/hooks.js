@@ -12,7 +12,7 @@ export const StoresContext = createContext(null);
 export const WorkspaceContext = createContext(null);
 export const ProjectContext = createContext(null);
 
-/** Returns the result of `createAppStores`. */
+/** Returns the result of `getAppStores`. */
 export function useAppStores() {
   return useContext(StoresContext);
 }

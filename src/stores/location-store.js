@@ -3,8 +3,9 @@ import { createStore } from "zustand/vanilla";
 
 import { getFreshFix, MAX_FIX_AGE_MS } from "../../domain/position.js";
 
-// The receiver keeps running this long after its last user, so it does not restart between screens.
-const STOP_DELAY_MS = 5_000;
+// Access is polled because Android reports nothing when location is switched off from the quick
+// settings. The same poll stops an unused watch, so the receiver keeps running between screens.
+const POLL_INTERVAL_MS = 5_000;
 const MIN_LIVE_INTERVAL_MS = 500;
 const MAX_LIVE_DRIFT_MS = 2_000;
 
@@ -31,7 +32,8 @@ export function createLocationStore({ services }) {
   let stopWatch = null;
   let previousReading = null;
   let expiryTimer = null;
-  let stopTimer = null;
+  let pollTimer = null;
+  let hasRequestedAccess = false;
 
   function dropExpiredFix() {
     store.setState(({ fix }) => ({ fix: getFreshFix(fix, clock.getNowMs()) }));
@@ -44,7 +46,8 @@ export function createLocationStore({ services }) {
       ? { ...rawFix, timestampMs: nowMs }
       : getFreshFix(rawFix, nowMs);
     previousReading = reading;
-    if (!fix) return;
+    // A null accuracy is how records say that they have no GPS fix.
+    if (!fix || fix.accuracyM === null) return;
 
     store.setState({ fix });
     clearTimeout(expiryTimer);
@@ -52,11 +55,6 @@ export function createLocationStore({ services }) {
       () => store.setState({ fix: null }),
       fix.timestampMs + MAX_FIX_AGE_MS - nowMs,
     );
-  }
-
-  // iOS reports that location services were switched off only to the watch's error handler.
-  async function handleWatchError() {
-    store.setState({ access: await location.getAccess() });
   }
 
   function endWatch() {
@@ -69,21 +67,25 @@ export function createLocationStore({ services }) {
     if (userCount === 0) return endWatch();
 
     let access = await location.getAccess();
-    if (access === "undetermined" && store.getState().access === "undetermined")
+    // One request per launch: Android's dialog itself causes a return to the foreground.
+    if (access === "undetermined" && !hasRequestedAccess) {
+      hasRequestedAccess = true;
       access = await location.requestAccess();
-    // A dismissed prompt counts as a denial, so that returning to the app does not ask in a loop.
+    }
     store.setState({ access: access === "undetermined" ? "denied" : access });
 
     if (access === "granted" || access === "approximate") {
-      stopWatch ??= await location.watchPosition({ onFix: handleFix, onError: handleWatchError });
+      stopWatch ??= await location.watchPosition({ onFix: handleFix, onError: endWatch });
     } else {
       endWatch();
       store.setState({ fix: null });
     }
   }
 
-  function scheduleWatchUpdate() {
-    return runExclusive(updateWatch).catch(() => store.setState({ access: "servicesOff" }));
+  async function scheduleWatchUpdate() {
+    await runExclusive(updateWatch).catch(() => store.setState({ access: "servicesOff" }));
+    clearTimeout(pollTimer);
+    if (userCount > 0 || stopWatch) pollTimer = setTimeout(scheduleWatchUpdate, POLL_INTERVAL_MS);
   }
 
   return {
@@ -95,9 +97,6 @@ export function createLocationStore({ services }) {
       scheduleWatchUpdate();
       return () => {
         userCount -= 1;
-        clearTimeout(stopTimer);
-        if (stopWatch) stopTimer = setTimeout(scheduleWatchUpdate, STOP_DELAY_MS);
-        else scheduleWatchUpdate();
       };
     },
 
@@ -107,10 +106,10 @@ export function createLocationStore({ services }) {
       return scheduleWatchUpdate();
     },
 
-    stopWatching() {
-      clearTimeout(stopTimer);
+    /** Stops an unused watch without waiting for the next poll. */
+    async stopWatching() {
+      await scheduleWatchUpdate();
       clearTimeout(expiryTimer);
-      endWatch();
     },
   };
 }
