@@ -1,7 +1,10 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { Button, Modal, Text } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Button } from "../components/Button.jsx";
+import { Sheet } from "../components/Sheet.jsx";
+import { colors } from "../components/theme.js";
 import { formatPickerDate, getPickerDates } from "./picker-dates.js";
 
 /** Shows the iOS calendar in a sheet while mounted. Dates are "YYYY-MM-DD". */
@@ -10,17 +13,22 @@ export function IosDatePicker({ value, minimumDate, maximumDate, title, onSelect
   const [selectedDay, setSelectedDay] = useState(value);
 
   return (
-    <Modal presentationStyle="formSheet" animationType="slide" onRequestClose={onDismiss}>
-      <Text accessibilityRole="header">{title}</Text>
+    <Sheet
+      title={title}
+      onClose={onDismiss}
+      footer={<Button label="Done" onPress={() => onSelect(selectedDay)} />}
+    >
       <DateTimePicker
         {...getPickerDates({ value: selectedDay, minimumDate, maximumDate })}
         mode="date"
         display="inline"
         themeVariant="light"
+        accentColor={colors.primary}
+        style={styles.calendar}
         onValueChange={(_event, date) => setSelectedDay(formatPickerDate(date))}
       />
-      <Button title="Done" onPress={() => onSelect(selectedDay)} />
-      <Button title="Close" onPress={onDismiss} />
-    </Modal>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ calendar: { alignSelf: "center" } });

@@ -21,7 +21,7 @@ test("selects only the day that shows when the user confirms", () => {
   changeCalendarDate(new Date(2027, 1, 5));
   changeCalendarDate(new Date(2027, 1, 9));
 
-  fireEvent.press(screen.getByRole("button", { name: /done/i }));
+  fireEvent.press(screen.getByRole("button", { name: "Done" }));
 
   expect(onSelect.mock.calls).toEqual([["2027-02-09"]]);
 });
@@ -29,7 +29,7 @@ test("selects only the day that shows when the user confirms", () => {
 test("calls onDismiss when the user closes the sheet", () => {
   const { onDismiss } = renderPicker();
 
-  fireEvent.press(screen.getByRole("button", { name: /close/i }));
+  fireEvent.press(screen.getByRole("button", { name: "Close sheet" }));
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
