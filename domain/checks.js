@@ -29,3 +29,11 @@ export function sortEventsNewestFirst(events) {
     compareTimestamps(getEffectiveTime(second), getEffectiveTime(first)),
   );
 }
+
+/** Returns the bait type that was last recorded among an asset's events, or null. */
+export function getLastBaitType(events) {
+  return (
+    sortEventsNewestFirst(events.filter((event) => event.baitType && !event.voided))[0]?.baitType ??
+    null
+  );
+}

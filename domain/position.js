@@ -1,9 +1,12 @@
+import { getDistanceM } from "./geo.js";
 import { MINUTE_MS } from "./time.js";
 
 export const MAX_FIX_AGE_MS = MINUTE_MS;
 
 /** A GPS accuracy above this many metres raises a warning. */
 export const ACCURACY_WARNING_M = 30;
+
+export const FAR_DISTANCE_M = 50;
 
 /** Returns `fix` if it is from the last 60 seconds, and null otherwise. */
 export function getFreshFix(fix, nowMs) {
@@ -37,4 +40,14 @@ export function getEventPosition({ fix, fallback, nowMs }) {
 /** Returns whether an event's position came from a GPS fix. */
 export function hasGpsFix(event) {
   return event.accuracyM !== null;
+}
+
+/** Returns whether a GPS position is over 50 m from an asset, beyond the position's accuracy. */
+export function isFarFromAsset(position, asset) {
+  return hasGpsFix(position) && getDistanceM(position, asset) - position.accuracyM > FAR_DISTANCE_M;
+}
+
+/** Returns how far from its asset an event was recorded, or null without an asset or a GPS fix. */
+export function getEventDistanceM(event, asset) {
+  return asset && hasGpsFix(event) ? getDistanceM(event, asset) : null;
 }

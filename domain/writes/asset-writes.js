@@ -13,13 +13,13 @@ function acceptWithUniqueCode({ records, asset, staleFields }) {
 export function applyAssetCreate({ records, payload, user, deviceId, writtenAt }) {
   const { addedPhotoIds, ...fields } = payload;
   const asset = {
-    ...fields,
     lastCheckAt: null,
     createdBy: user.id,
     deviceId,
     createdAt: writtenAt,
     updatedAt: writtenAt,
     fieldUpdatedAt: {},
+    ...fields,
   };
   return acceptWithUniqueCode({ records, asset, staleFields: [] });
 }

@@ -1,9 +1,10 @@
 import X from "lucide-react-native/icons/x";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RevealViewContext } from "./FormScrollView.jsx";
+import { FullScreenModal } from "./FullScreenModal.jsx";
 import { IconButton } from "./IconButton.jsx";
 import { Text } from "./Text.jsx";
 import { colors, commonStyles, radius, spacing } from "./theme.js";
@@ -15,14 +16,7 @@ import { colors, commonStyles, radius, spacing } from "./theme.js";
 export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal onClose={onClose}>
       <Pressable accessible={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -44,7 +38,7 @@ export function Sheet({ title, footer, onClose, children }) {
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

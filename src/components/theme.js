@@ -55,6 +55,8 @@ export const commonStyles = {
   shrink: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   wrappingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  listHeader: { gap: spacing.md, paddingVertical: spacing.md },
+  struckThrough: { textDecorationLine: "line-through" },
   centered: { alignItems: "center", justifyContent: "center" },
   /** Keeps lines readable on a tablet. */
   contentColumn: { width: "100%", maxWidth: sizes.contentMaxWidth, alignSelf: "center" },

@@ -1,13 +1,14 @@
 import { createStore } from "zustand/vanilla";
 
 import { ValidationError } from "../../domain/validation.js";
-import { ignoreStorageError } from "../storage/storage-error.js";
+import { ignoreStorageError, StorageError } from "../storage/storage-error.js";
 import { removeUnsentPhotoFiles } from "../storage/unsent-photos.js";
 import { createDraftPhotoActions } from "./draft-photos.js";
 
 /**
  * @typedef {object} Draft
- * @property {string} key The route of its form, without a query.
+ * @property {string} key The route of its form.
+ * @property {string} [title] The title of its form.
  * @property {string} id
  * @property {object} values Only the fields that the user changed.
  * @property {object[]} photos
@@ -94,7 +95,14 @@ export async function openDraftStore({ userStorage, services, directory, queue, 
     getDraft,
     removePhoto: photoActions.removePhoto,
     retryPhoto: photoActions.retryPhoto,
-    setOpen: (key, isOpen) => updateDraft(key, () => ({ isOpen })),
+    /** Stores any of `isOpen` and `title`. */
+    describeDraft: (key, fields) => updateDraft(key, () => fields),
+
+    /** Leaves a draft for later. Rejects if it would not survive a restart. */
+    async keepDraft(key) {
+      const isStored = await updateDraft(key, () => ({ isOpen: false }));
+      if (!isStored) throw new StorageError(`write draft ${key}`);
+    },
 
     setValues(key, changedValues) {
       ensureDraft(key);

@@ -1,5 +1,6 @@
 import { getEventPosition } from "../../domain/position.js";
 import { toTimestamp } from "../../domain/time.js";
+import { rememberRecentNames } from "./name-suggestions.js";
 
 /**
  * Saves a new event with the photos of `draft`. Resolves to its id.
@@ -7,7 +8,7 @@ import { toTimestamp } from "../../domain/time.js";
  * The event occurs now unless `fields.occurredAt` is given. Its position is `fix` if that is fresh,
  * otherwise its asset's, otherwise `fields.lat` and `fields.lng`.
  */
-export function createEvent(workspace, { projectId, fields, fix = null, draft }) {
+export async function createEvent(workspace, { projectId, fields, fix = null, draft }) {
   const { clock, random } = workspace.services;
   const nowMs = clock.getNowMs();
   const asset = workspace.projectStore.getProject(projectId).assets.get(fields.assetId);
@@ -19,7 +20,9 @@ export function createEvent(workspace, { projectId, fields, fix = null, draft })
     projectId,
     photoIds: draft?.photos.map((photo) => photo.id),
   };
-  return workspace.saveWrite({ entity: "event", op: "create", payload, draft });
+  await workspace.saveWrite({ entity: "event", op: "create", payload, draft });
+  if (draft) rememberRecentNames(workspace, projectId, fields);
+  return payload.id;
 }
 
 /** Replaces the notes of the user's own event, within 24 hours of saving it. */

@@ -67,7 +67,7 @@ export function createLocationStore({ services }) {
     if (userCount === 0) return endWatch();
 
     let access = await location.getAccess();
-    // One request per launch: Android's dialog itself causes a return to the foreground.
+    // A dismissed prompt is not repeated: Android's dialog itself causes a return to the foreground.
     if (access === "undetermined" && !hasRequestedAccess) {
       hasRequestedAccess = true;
       access = await location.requestAccess();
@@ -75,6 +75,8 @@ export function createLocationStore({ services }) {
     store.setState({ access: access === "undetermined" ? "denied" : access });
 
     if (access === "granted" || access === "approximate") {
+      // iOS "Allow once" expires, after which asking again is right.
+      hasRequestedAccess = false;
       stopWatch ??= await location.watchPosition({ onFix: handleFix, onError: endWatch });
     } else {
       endWatch();

@@ -1,9 +1,11 @@
+import { ignoreStorageError } from "../storage/storage-error.js";
 import { openWriteQueue } from "../storage/write-queue.js";
 import { createApiClient } from "../sync/api-client.js";
 import { createPhotoCache } from "../sync/photo-cache.js";
 import { runSyncCycle } from "../sync/sync-cycle.js";
 import { createSyncScheduler } from "../sync/sync-scheduler.js";
 import { openDraftStore } from "./draft-store.js";
+import { removeExportFiles } from "./export-files.js";
 import { openPreferenceStore } from "./preference-store.js";
 import { openProjectStore } from "./project-store.js";
 import { createWriteSaver } from "./save-write.js";
@@ -27,6 +29,8 @@ export async function openWorkspace({ services, storage, session, onSessionError
   const preferences = await openPreferenceStore({ userStorage });
   const drafts = await openDraftStore({ userStorage, services, directory, queue, preferences });
   const photoCache = createPhotoCache({ files, api, directory });
+
+  await removeExportFiles({ services, directory }).catch(ignoreStorageError);
 
   const syncContext = { services, api, queue, projectStore, syncStore, photoCache };
   const scheduler = createSyncScheduler({

@@ -1,0 +1,3 @@
+export { ProjectLayout as default } from "../../../../screens/shell/ProjectLayout.jsx";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,1 @@
+export { LogEventScreen as default } from "../../../../../../screens/events/LogEventScreen.jsx";

@@ -1,0 +1,1 @@
+export { AssetNotesScreen as default } from "../../../../../../screens/assets/AssetNotesScreen.jsx";

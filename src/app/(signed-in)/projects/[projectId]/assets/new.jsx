@@ -1,0 +1,1 @@
+export { NewAssetScreen as default } from "../../../../../screens/assets/NewAssetScreen.jsx";

@@ -1,0 +1,1 @@
+export { EventNotesScreen as default } from "../../../../../../screens/events/EventNotesScreen.jsx";

@@ -1,0 +1,73 @@
+import MapIcon from "lucide-react-native/icons/map";
+import Plus from "lucide-react-native/icons/plus";
+import Settings from "lucide-react-native/icons/settings";
+import { useState } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "../../components/Button.jsx";
+import { EmptyState } from "../../components/EmptyState.jsx";
+import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { IconButton } from "../../components/IconButton.jsx";
+import { LoadingState } from "../../components/LoadingState.jsx";
+import { useNowMs, useProjectsById, useWorkspace } from "../../stores/hooks.js";
+import { createProject } from "../../stores/project-actions.js";
+import { useOpenDraftRestore } from "../drafts/use-open-draft-restore.js";
+import { getProjectPath } from "../paths.js";
+import { openPath } from "../shared/navigation.js";
+import { Screen } from "../shared/Screen.jsx";
+import { sortByName } from "../shared/sort-by-name.js";
+import { useFocusedValue } from "../shared/use-focused-value.js";
+import { ProjectCard } from "./ProjectCard.jsx";
+import { ProjectNameSheet } from "./ProjectNameSheet.jsx";
+
+function NoProjects() {
+  const isFirstSyncRunning = useStore(
+    useWorkspace().syncStore,
+    (state) => !state.lastSyncAt && state.cycleResult === null,
+  );
+  if (isFirstSyncRunning) return <LoadingState message="Looking for your projects…" />;
+  return <EmptyState icon={MapIcon} title="No projects yet — create one or ask for an invite" />;
+}
+
+/** The user's projects. Archived projects are in Settings. */
+export function ProjectsScreen() {
+  const workspace = useWorkspace();
+  const nowMs = useFocusedValue(useNowMs());
+  const projects = sortByName(Object.values(useFocusedValue(useProjectsById())), "name").filter(
+    (project) => !project.archived,
+  );
+  const [sheetName, setSheetName] = useState(null);
+  useOpenDraftRestore();
+
+  async function handleCreate(values) {
+    openPath(getProjectPath(await createProject(workspace, values)));
+  }
+
+  return (
+    <Screen
+      title="Projects"
+      onBack={null}
+      headerRight={
+        <IconButton icon={Settings} label="Settings" onPress={() => openPath("/settings")} />
+      }
+      dock={
+        <EqualColumns>
+          <Button label="New project" icon={Plus} onPress={() => setSheetName("create")} />
+        </EqualColumns>
+      }
+    >
+      {projects.length === 0 && <NoProjects />}
+      {projects.map((project) => (
+        <ProjectCard key={project.id} project={project} nowMs={nowMs} />
+      ))}
+      {sheetName === "create" && (
+        <ProjectNameSheet
+          title="New project"
+          submitLabel="Create project"
+          onSave={handleCreate}
+          onClose={() => setSheetName(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { shareQueueExport } from "../../stores/queue-export.js";
+import { discardEntries, retryEntries, retrySync } from "../../stores/sync-actions.js";
+import { discardQueuedPhotos } from "../../sync/queue-cleanup.js";
+import { getProjectPath } from "../paths.js";
+import { ASSET_TYPE_NOUNS } from "../shared/labels.js";
+import { openPath } from "../shared/navigation.js";
+
+const LINKED_ENTITIES = ["asset", "event", "assignment"];
+
+function listEntryActions(workspace, { entries }) {
+  return [
+    { label: "Export CSV", run: () => shareQueueExport(workspace, entries) },
+    { label: "Retry", run: () => retryEntries(workspace, entries) },
+    {
+      label: "Discard",
+      confirmation:
+        "This unsent work and its photos will be deleted from this phone for good. Export it first if you may need it.",
+      run: () => discardEntries(workspace, entries),
+    },
+  ];
+}
+
+function listPhotoActions(workspace, { photos }) {
+  const actions = [{ label: "Retry", run: () => retrySync(workspace) }];
+  if (photos.every((photo) => photo.uploadState === "failed")) {
+    actions.push({
+      label: "Discard",
+      confirmation: "These photos will never reach your team. Their records are kept.",
+      run: () => discardQueuedPhotos(workspace, photos),
+    });
+  }
+  return actions;
+}
+
+function listNoticeActions(workspace, { id, projectId, entity, recordId }) {
+  const actions = [{ label: "Dismiss", run: () => workspace.syncStore.dismissNotice(id) }];
+  const project = workspace.projectStore.getProject(projectId);
+  if (project && LINKED_ENTITIES.includes(entity)) {
+    const noun = ASSET_TYPE_NOUNS[project.assets.get(recordId)?.type] ?? entity;
+    actions.unshift({
+      label: `Open ${noun}`,
+      run: () => openPath(getProjectPath(projectId, `${entity}s/${recordId}`)),
+    });
+  }
+  return actions;
+}
+
+function listSettingsActions({ services }) {
+  return [{ label: "Open settings", run: services.system.openSettings }];
+}
+
+const ACTION_LISTERS = {
+  permission_revoked: listEntryActions,
+  write_refused: listEntryActions,
+  photos_failed: listPhotoActions,
+  access_removed: listNoticeActions,
+  duplicate_code: listNoticeActions,
+  stale_write: listNoticeActions,
+  wrong_clock: listSettingsActions,
+  storage_failed: listSettingsActions,
+};
+
+/** Returns the user's next steps for a warning, as `{ label, run, confirmation }`. */
+export function listWarningActions(workspace, warning) {
+  return ACTION_LISTERS[warning.code]?.(workspace, warning) ?? [];
+}
