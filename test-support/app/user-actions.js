@@ -1,0 +1,36 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+const PRESSABLE_ROLES = /^(button|radio|checkbox|tab)$/;
+
+/** Resolves to the control with the accessible `name`, once it is on screen. */
+export function findControl(name) {
+  return screen.findByRole(PRESSABLE_ROLES, { name });
+}
+
+/** Returns the control with the accessible `name`, or null. */
+export function queryControl(name) {
+  return screen.queryByRole(PRESSABLE_ROLES, { name });
+}
+
+/** Presses each named control in turn, waiting for it to appear. */
+export async function pressControls(...names) {
+  for (const name of names) {
+    fireEvent.press(await findControl(name));
+    await act(async () => {});
+  }
+}
+
+/** Replaces the text of the input with the accessible `label`. */
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Asserts that `text` appears. */
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeTruthy();
+}
+
+/** Asserts that `text` is absent or disappears. */
+export function expectNoText(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
