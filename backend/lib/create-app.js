@@ -11,7 +11,9 @@ import { DEFAULT_PAGE_LIMITS } from "./sync/pull-projects.js";
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 // Longer than the app's timeout for a photo upload.
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
-const GZIP_LEVEL = 4;
+// On pulled rows, level 3 takes half the time of the default level, for 8% more bytes. Each output
+// chunk is a round trip to the thread pool.
+const GZIP_OPTIONS = { level: 3, chunkSize: 128 * 1024 };
 
 async function prepareRequest(request, reply) {
   reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
@@ -66,7 +68,7 @@ export async function createApp({
   await app.register(compress, {
     encodings: ["gzip"],
     requestEncodings: ["gzip"],
-    zlibOptions: { level: GZIP_LEVEL },
+    zlibOptions: GZIP_OPTIONS,
   });
 
   const rateLimiter = createRateLimiter({ app, maxCounts: rateLimits });

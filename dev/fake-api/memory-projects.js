@@ -1,3 +1,4 @@
+import { createKeyedMutex } from "../../backend/lib/keyed-mutex.js";
 import { isCheck, sortEventsNewestFirst } from "../../domain/checks.js";
 import { createRecordSet, putRows } from "../../domain/record-set.js";
 import { compareTimestamps } from "../../domain/time.js";
@@ -29,18 +30,12 @@ function listChanges({ records, since, collections, omittedFields, maxRows, maxB
 export function createMemoryProjectRepository() {
   const recordSetsByProjectId = new Map();
   const auditEntriesById = new Map();
-  let lastOperation = Promise.resolve();
+  // Running one operation at a time stands in for both row locks and snapshots.
+  const runExclusively = createKeyedMutex();
 
   const getRecords = (projectId) => recordSetsByProjectId.get(projectId) ?? createRecordSet();
   const listRecordSets = () => [...recordSetsByProjectId.values()];
   const getRole = async ({ projectId, userId }) => getMemberRole(getRecords(projectId), userId);
-
-  // Running one operation at a time stands in for both row locks and snapshots.
-  function runExclusively(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   function openTransaction(projectId) {
     const records = getRecords(projectId);
@@ -86,8 +81,8 @@ export function createMemoryProjectRepository() {
   return {
     getRole,
     runTransaction: (projectId, callback) =>
-      runExclusively(() => callback(openTransaction(projectId))),
-    readSnapshot: (callback) => runExclusively(() => callback(snapshot)),
+      runExclusively("all", () => callback(openTransaction(projectId))),
+    readSnapshot: (callback) => runExclusively("all", () => callback(snapshot)),
     findInvite: async ({ email, code }) =>
       listRecordSets()
         .flatMap((records) => records.invites.listByKey(email))

@@ -1,14 +1,21 @@
+import { createKeyedMutex } from "../keyed-mutex.js";
 import { openProjectTransaction, queryRole } from "./project-transaction.js";
 import { createPullSnapshot } from "./pull-snapshot.js";
 import { buildSelectList } from "./tables.js";
 
 /** Creates the repository of projects and everything in them. */
 export function createProjectRepository({ database }) {
+  // The row lock is what makes a transaction exclusive. Queueing here first only keeps the requests
+  // that wait for one busy project from occupying the whole pool.
+  const runExclusively = createKeyedMutex();
+
   return {
     /** Runs `callback(transaction)` with the project locked. The callback may run more than once. */
     runTransaction: (projectId, callback) =>
-      database.runTransaction(async (client) =>
-        callback(await openProjectTransaction({ client, projectId })),
+      runExclusively(projectId, () =>
+        database.runTransaction(async (client) =>
+          callback(await openProjectTransaction({ client, projectId })),
+        ),
       ),
 
     /** Runs `callback(snapshot)`, whose queries all see the same committed state. */

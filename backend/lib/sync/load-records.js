@@ -48,21 +48,19 @@ export async function loadInvolvedRecords({ transaction, writes }) {
     await loadByIds(`${entity}s`, listTargetIds(entity));
   }
 
+  await loadByIds("assets", [
+    ...listTargetIds("asset"),
+    ...[...listPayloads(writes, "event"), ...stored.events.list()].map((event) => event.assetId),
+    ...listPayloads(writes, "assignment").flatMap((payload) => payload.assetIds),
+  ]);
+
   // Voiding a check moves its asset's lastCheckAt back to the latest check that remains.
   const voidedIds = writes.filter((write) => write.op === "void").map((write) => write.payload.id);
-  const assetIds = listDistinctValues(voidedIds.map((id) => stored.events.get(id)?.assetId));
-  const referencedAssetIds = writes.flatMap(({ payload }) => payload.assetIds ?? payload.assetId);
   if (voidedIds.length > 0) {
-    const events = await transaction.findLatestChecks({
-      assetIds: listDistinctValues([
-        ...assetIds,
-        ...listPayloads(writes, "event").map((payload) => payload.assetId),
-      ]),
-      excludedIds: voidedIds,
-    });
-    putRows(stored, { events: events.filter((row) => row.projectId === transaction.project?.id) });
+    const assetIds = stored.assets.list().map((asset) => asset.id);
+    const events = await transaction.findLatestChecks({ assetIds, excludedIds: voidedIds });
+    putRows(stored, { events });
   }
-  await loadByIds("assets", [...listTargetIds("asset"), ...referencedAssetIds, ...assetIds]);
 
   const codes = listDistinctValues(listPayloads(writes, "asset").map((payload) => payload.code));
   if (codes.length > 0) {
