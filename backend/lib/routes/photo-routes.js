@@ -33,7 +33,10 @@ function refuseMultipartBody(error) {
 
 async function* readFileChunks(file) {
   try {
-    yield* file.iterator({ destroyOnReturn: false });
+    for await (const chunk of file.iterator({ destroyOnReturn: false })) {
+      if (file.truncated) break;
+      yield chunk;
+    }
   } catch (error) {
     refuseMultipartBody(error);
   }
@@ -66,8 +69,9 @@ export async function registerPhotoRoutes(app, { repositories, photoStore, clock
       return { remoteKey };
     } finally {
       // A phone reads the response only after it has sent the whole body, so unread bytes are
-      // discarded. An error in them changes nothing.
-      await finished(part.file.resume()).catch(() => {});
+      // discarded. An error in them changes nothing, and a file over the limit is not waited for.
+      part.file.resume();
+      if (!part.file.truncated) await finished(part.file).catch(() => {});
     }
   });
 
