@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import { App } from "../../src/App.jsx";
-import { getProjectPath } from "../../src/screens/paths.js";
+import { getAssetPath, getProjectPath } from "../../src/screens/paths.js";
 import { createTeam } from "../team.js";
 import { FakeDatePicker } from "./FakeDatePicker.jsx";
 
@@ -55,4 +55,15 @@ export async function restartApp(device) {
   renderedApp = null;
   await device.restartApp();
   await renderApp(device);
+}
+
+/** Renders Asset detail of a synced asset, on the device of a field worker who is offline. */
+export async function renderOfflineAsset(assetFields) {
+  const team = await startTeam();
+  const worker = await team.addMember("editor");
+  const asset = await worker.addAsset(assetFields);
+  await worker.syncNow();
+  worker.goOffline();
+  await renderProject(worker, getAssetPath(asset));
+  return { team, worker, asset, phone: worker.phone };
 }

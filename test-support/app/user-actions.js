@@ -34,3 +34,15 @@ export async function expectText(text) {
 export function expectNoText(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
+
+/** Takes a photo in the open form, and waits until it is ready as photo `number`. */
+export async function takePhoto(number = 1) {
+  await pressControls("Camera");
+  await findControl(`Preview photo ${number}`);
+}
+
+/** Presses the button that saves a form or sheet, and waits until that has closed. */
+export async function saveForm(name) {
+  await pressControls(name);
+  await waitFor(() => expect(queryControl(name) === null).toBe(true));
+}

@@ -39,11 +39,13 @@ const KIND_ICONS = {
   activity: Footprints,
   other: Ellipsis,
 };
+const SYNC_ICONS = { waiting: CloudUpload, refused: TriangleAlert };
 
 /** An event in a timeline. With `isInDayList`, it names its asset and leaves the date out. */
 export function EventRow({ event, nowMs, isInDayList = false }) {
   const project = useProject();
   const syncState = useRecordSyncState(event.id);
+  const SyncIcon = SYNC_ICONS[syncState];
   const asset = project.assets.get(event.assetId);
   const time = getEffectiveTime(event);
   const title = joinParts([isInDayList && asset?.code, getEventTitle(event)]);
@@ -64,14 +66,18 @@ export function EventRow({ event, nowMs, isInDayList = false }) {
       >
         <IconCircle icon={KIND_ICONS[event.kind]} />
         <View style={commonStyles.fill}>
-          <Text variant="bodyStrong" style={event.voided && commonStyles.struckThrough}>
-            {title}
-          </Text>
+          <View style={commonStyles.row}>
+            <Text
+              variant="bodyStrong"
+              style={[commonStyles.fill, event.voided && commonStyles.struckThrough]}
+            >
+              {title}
+            </Text>
+            {SyncIcon && <SyncIcon size={18} color={colors.secondaryText} />}
+          </View>
           <Text variant="caption">{details}</Text>
           {remark !== "" && <Text variant="caption">{remark}</Text>}
         </View>
-        {syncState === "waiting" && <CloudUpload size={18} color={colors.secondaryText} />}
-        {syncState === "refused" && <TriangleAlert size={18} color={colors.overdue} />}
       </Touchable>
       {!event.voided && (
         <View style={styles.attachments}>
