@@ -9,7 +9,7 @@ function serializeRecord(record, omittedFields) {
   return JSON.stringify(record, fields);
 }
 
-function readChanges({ records, since, collections, omittedFields, maxRows, maxBytes }) {
+function listChanges({ records, since, collections, omittedFields, maxRows, maxBytes }) {
   const changes = collections
     .flatMap((collection) => records[collection].list().map((record) => ({ collection, record })))
     .filter(({ record }) => record.revision > since)
@@ -23,13 +23,7 @@ function readChanges({ records, since, collections, omittedFields, maxRows, maxB
     byteCount += Buffer.byteLength(json);
     rows.push({ collection, revision: record.revision, json });
   }
-
-  const page = { rowCount: rows.length, byteCount, lastRevision: rows.at(-1)?.revision };
-  for (const collection of collections) {
-    const collectionRows = rows.filter((row) => row.collection === collection);
-    page[collection] = `[${collectionRows.map((row) => row.json).join(",")}]`;
-  }
-  return page;
+  return rows;
 }
 
 /** Creates the in-memory counterpart of the backend's project repository, without the purge. */
@@ -79,7 +73,7 @@ export function createMemoryProjectRepository() {
           return { ...project, role: getMemberRole(getRecords(id), userId) };
         })
         .filter((project) => project.role !== null),
-    readChanges: async (query) => readChanges({ ...query, records: getRecords(query.projectId) }),
+    listChanges: async (query) => listChanges({ ...query, records: getRecords(query.projectId) }),
     countRows: async ({ projectId, collections }) =>
       collections.flatMap((collection) => getRecords(projectId)[collection].list()).length,
   };

@@ -21,26 +21,31 @@ function stringifyWithJson(object, key, json) {
   return `${JSON.stringify(object).slice(0, -1)},"${key}":${json}}`;
 }
 
-function stringifyChanges(changes) {
-  const members = COLLECTIONS.map((collection) => `"${collection}":${changes[collection] ?? "[]"}`);
+function stringifyChanges(rows) {
+  const members = COLLECTIONS.map((collection) => {
+    const records = rows.filter((row) => row.collection === collection).map((row) => row.json);
+    return `"${collection}":[${records.join(",")}]`;
+  });
   return `{${members.join(",")}}`;
 }
 
 async function readPage({ snapshot, project, since, maxRows, maxBytes }) {
   const query = { projectId: project.id, ...getVisibility(project.role) };
-  const changes = await snapshot.readChanges({ ...query, since, maxRows, maxBytes });
-  const { rowCount, byteCount, lastRevision } = changes;
+  const rows = await snapshot.listChanges({ ...query, since, maxRows, maxBytes });
 
-  const isFull = rowCount === maxRows || byteCount >= maxBytes;
-  const hasMore = isFull && lastRevision < project.revision;
-  const page = { ...project, nextCursor: hasMore ? lastRevision : project.revision, hasMore };
-  if (since === 0) page.totalRowCount = hasMore ? await snapshot.countRows(query) : rowCount;
-  return stringifyWithJson(page, "changes", stringifyChanges(changes));
+  const byteCount = rows.reduce((sum, row) => sum + Buffer.byteLength(row.json), 0);
+  const isFull = rows.length === maxRows || byteCount >= maxBytes;
+  const hasMore = isFull && rows.at(-1).revision < project.revision;
+  const nextCursor = hasMore ? rows.at(-1).revision : project.revision;
+
+  const page = { ...project, nextCursor, hasMore };
+  if (since === 0) page.totalRowCount = hasMore ? await snapshot.countRows(query) : rows.length;
+  return stringifyWithJson(page, "changes", stringifyChanges(rows));
 }
 
 /**
- * Resolves to the body of a pull response as JSON text. The repository returns the rows already
- * serialized, so they are joined without being parsed.
+ * Resolves to the body of a pull response as JSON text. The repository returns each row already
+ * serialized, so the rows are joined without being parsed.
  */
 export function pullProjects({ repositories, pageLimits, serverTime, userId, projectId, since }) {
   return repositories.projects.readSnapshot(async (snapshot) => {
