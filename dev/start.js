@@ -9,6 +9,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { DEMO_ACCOUNTS } from "./demo/accounts.js";
+import { ensureContourTiles } from "./demo/contour-tiles.js";
 import { seedDemo } from "./demo/seed-demo.js";
 import { startFakeApi } from "./fake-api/index.js";
 import { startDevBackend } from "./start-backend.js";
@@ -55,12 +56,12 @@ async function runMetro(apiUrl) {
 }
 
 async function runDevelopment({ fake }) {
-  const options = { host: "0.0.0.0", port: API_PORT };
+  console.log("Preparing the demo project…");
+  const options = { host: "0.0.0.0", port: API_PORT, tileDirectory: await ensureContourTiles() };
   const backend = fake
     ? await startFakeApi(options)
     : await startDevBackend({ ...options, dataDirectory: DATA_DIRECTORY });
   try {
-    console.log("Preparing the demo project…");
     await seedDemo({ url: `http://127.0.0.1:${API_PORT}`, repositories: backend.repositories });
     const apiUrl = `http://${getLanAddress()}:${API_PORT}`;
     printInstructions(apiUrl);

@@ -6,7 +6,7 @@ const METRES_PER_DEGREE_LONGITUDE =
   METRES_PER_DEGREE_LATITUDE * Math.cos((CENTER.lat * Math.PI) / 180);
 
 /** Converts an `[east, north]` offset to `{ lat, lng }`. */
-export function toCoordinates([east, north]) {
+export function fromOffset([east, north]) {
   return {
     lat: CENTER.lat + north / METRES_PER_DEGREE_LATITUDE,
     lng: CENTER.lng + east / METRES_PER_DEGREE_LONGITUDE,

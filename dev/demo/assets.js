@@ -1,5 +1,5 @@
 import { roundPosition } from "../../domain/position.js";
-import { getRidgeOffset, getStreamOffset, toCoordinates } from "./area.js";
+import { getRidgeOffset, getStreamOffset, fromOffset } from "./area.js";
 
 const LABELS = [
   "Gate",
@@ -94,11 +94,11 @@ export function buildDemoAssets(random) {
     return {
       id: random.createId(),
       ...fields,
-      ...roundPosition({ ...toCoordinates(offset), accuracyM: random.getInteger(3, 9) }),
+      ...roundPosition({ ...fromOffset(offset), accuracyM: random.getInteger(3, 9) }),
     };
   }
 
-  const lineAssets = DEMO_LINES.flatMap((line, lineIndex) =>
+  const lineAssets = DEMO_LINES.map((line, lineIndex) =>
     Array.from({ length: line.count }, (_, index) =>
       buildAsset({
         line,
@@ -114,6 +114,6 @@ export function buildDemoAssets(random) {
   );
   return [
     ...MARKERS.map((marker) => buildAsset({ ...marker, checkIntervalDays: 365 })),
-    ...lineAssets,
+    ...lineAssets.reverse().flat(),
   ];
 }

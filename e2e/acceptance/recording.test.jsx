@@ -46,7 +46,7 @@ test("acceptance 3: a second member's device shows the trap and the catch", asyn
   await team.admin.syncNow();
 
   await renderProject(team.admin);
-  await pressControls(/^RR-1,/);
+  await pressControls("List", /^RR-1,/);
 
   await expectText("Catch • 1 stoat");
   expect(await findControl("Photo 2, Uploaded")).toBeOnTheScreen();

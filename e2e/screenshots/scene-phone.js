@@ -2,7 +2,8 @@ import path from "node:path";
 
 import { DEMO_ACCOUNTS } from "../../dev/demo/accounts.js";
 import { openApiSession } from "../../dev/demo/api-session.js";
-import { getRidgeOffset, toCoordinates } from "../../dev/demo/area.js";
+import { getRidgeOffset, fromOffset } from "../../dev/demo/area.js";
+import { ensureContourTiles } from "../../dev/demo/contour-tiles.js";
 import { seedDemo } from "../../dev/demo/seed-demo.js";
 import { startFakeApi } from "../../dev/fake-api/index.js";
 import { getAssetPath, getProjectPath } from "../../src/screens/paths.js";
@@ -10,12 +11,12 @@ import { openBrowserPhone } from "../../test-support/browser/browser-phone.js";
 import { buildWrite } from "../../test-support/builders.js";
 
 const LONG_NAME = "Te Whāiti-nui-a-Toi eastern catchment mustelid and possum control, stage two";
-const POSITION_NEAR_RR_13 = { ...toCoordinates(getRidgeOffset(11.5 / 23)), accuracyM: 6 };
+const POSITION_NEAR_RR_13 = { ...fromOffset(getRidgeOffset(11.5 / 23)), accuracyM: 6 };
 const ANIMATION_TIMEOUT_MS = 700;
 
 /** Starts a fake API with the demo project. `findAsset(code)` returns one of its assets. */
 export async function startDemoBackend({ hasLongNames }) {
-  const backend = await startFakeApi();
+  const backend = await startFakeApi({ tileDirectory: await ensureContourTiles() });
   const sessions = {};
   for (const [name, account] of Object.entries(DEMO_ACCOUNTS)) {
     const displayName = hasLongNames

@@ -16,6 +16,7 @@ export const colors = {
   goodFix: "#1E8E43",
   weakFix: "#B36B00",
   mapBackground: "#ECEDE4",
+  mapLabel: "rgba(255, 255, 255, 0.88)",
   mapGrid: "#D0D4C6",
   viewerBackground: "#0D110E",
   scrim: "rgba(13, 17, 14, 0.55)",

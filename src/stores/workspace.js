@@ -4,6 +4,7 @@ import { createApiClient } from "../sync/api-client.js";
 import { createPhotoCache } from "../sync/photo-cache.js";
 import { runSyncCycle } from "../sync/sync-cycle.js";
 import { createSyncScheduler } from "../sync/sync-scheduler.js";
+import { createTileCache } from "../sync/tile-cache.js";
 import { openDraftStore } from "./draft-store.js";
 import { removeExportFiles } from "./export-files.js";
 import { openPreferenceStore } from "./preference-store.js";
@@ -47,6 +48,7 @@ export async function openWorkspace({ services, storage, session, onSessionError
     preferences,
     drafts,
     scheduler,
+    tileCache: createTileCache({ files, api, directory }),
     saveWrite: createWriteSaver({
       services,
       queue,

@@ -1,5 +1,6 @@
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Images from "lucide-react-native/icons/images";
+import MapIcon from "lucide-react-native/icons/map";
 import { useMemo } from "react";
 import { View } from "react-native";
 
@@ -51,6 +52,11 @@ function AssetDetail({ asset }) {
             <AssetSummary asset={asset} nowMs={nowMs} />
             {canLog && <LocationBanner consequence="checks are saved with this asset's position" />}
             <ChipBar>
+              <Chip
+                label="Show on map"
+                icon={MapIcon}
+                onPress={() => openPath(getAssetPath(asset, "map"))}
+              />
               <Chip
                 label="All photos"
                 icon={Images}

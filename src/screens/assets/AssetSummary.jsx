@@ -11,6 +11,7 @@ import { CollapsibleText } from "../../components/CollapsibleText.jsx";
 import { Text } from "../../components/Text.jsx";
 import { commonStyles } from "../../components/theme.js";
 import { usePermission, useProject } from "../../stores/hooks.js";
+import { AssetDirection } from "../location/AssetDirection.jsx";
 import { getAssetPath } from "../paths.js";
 import { PhotoGrid } from "../photos/PhotoGrid.jsx";
 import { PhotoActionTile } from "../photos/PhotoTile.jsx";
@@ -46,12 +47,15 @@ export function AssetSummary({ asset, nowMs }) {
         </View>
         <Badge label={status.text} tone={status.tone} />
       </View>
-      <Text variant="caption" selectable>
-        {joinParts([
-          formatCoordinates(asset),
-          `placed ${hasGpsFix(asset) ? formatAccuracy(asset.accuracyM) : "by hand"}`,
-        ])}
-      </Text>
+      <View>
+        <AssetDirection asset={asset} />
+        <Text variant="caption" selectable>
+          {joinParts([
+            formatCoordinates(asset),
+            `placed ${hasGpsFix(asset) ? formatAccuracy(asset.accuracyM) : "by hand"}`,
+          ])}
+        </Text>
+      </View>
       <CollapsibleText text={asset.notes} />
       <PhotoGrid photos={listAssetPhotos(project, asset)} size={PHOTO_SIZE}>
         {canEdit && (

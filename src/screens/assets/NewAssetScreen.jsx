@@ -43,7 +43,14 @@ function NewAsset() {
     },
   });
 
-  return <AssetForm form={form} title="New asset" />;
+  // A draft that is finished somewhere else must keep the position at which it was left.
+  return (
+    <AssetForm
+      form={form}
+      title="New asset"
+      onKeep={() => form.setValues({ position: form.values.position ?? getFix() })}
+    />
+  );
 }
 
 /** Adds an asset at the current position, or at the `lat` and `lng` of the route. */

@@ -44,6 +44,8 @@ export function toAssetFields({ checkIntervalDays, position, ...fields }) {
   return {
     ...fields,
     ...(position && roundPosition(position)),
+    // Present but null, so that validation gives the field's own message.
+    ...(position === null && { lat: null, lng: null }),
     ...(checkIntervalDays !== undefined && {
       checkIntervalDays: parseNumberText(checkIntervalDays),
     }),

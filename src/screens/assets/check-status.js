@@ -1,8 +1,8 @@
 import { getOverdueDays } from "../../../domain/overdue.js";
-import { formatDaysAgo } from "../shared/format-time.js";
+import { countCalendarDays, formatDaysAgo } from "../shared/format-time.js";
 import { formatCount } from "../shared/format.js";
 
-/** Returns how an asset's checks stand, as `{ text, tone, isOverdue }`. */
+/** Returns how an asset's checks stand, as `{ text, tone, isOverdue, isCheckedToday }`. */
 export function getCheckStatus(asset, nowMs) {
   const overdueDays = getOverdueDays(asset, nowMs);
   if (overdueDays > 0)
@@ -13,5 +13,6 @@ export function getCheckStatus(asset, nowMs) {
     text: `Checked ${formatDaysAgo(asset.lastCheckAt, nowMs)}`,
     tone: "green",
     isOverdue: false,
+    isCheckedToday: countCalendarDays(asset.lastCheckAt, nowMs) <= 0,
   };
 }

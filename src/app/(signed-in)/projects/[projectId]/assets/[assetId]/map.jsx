@@ -1,0 +1,1 @@
+export { AssetOnMapScreen as default } from "../../../../../../screens/assets/AssetOnMapScreen.jsx";

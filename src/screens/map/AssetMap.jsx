@@ -1,0 +1,122 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { toCoordinates, toWorldPoint } from "../../../domain/mercator.js";
+import { roundPosition } from "../../../domain/position.js";
+import { commonStyles } from "../../components/theme.js";
+import { useProject } from "../../stores/hooks.js";
+import { getAssetPath } from "../paths.js";
+import { openPath } from "../shared/navigation.js";
+import { AssetChooser } from "./AssetChooser.jsx";
+import { fromScreenPoint, toScreenPoint } from "./camera.js";
+import { getExpansionCamera } from "./cluster-index.js";
+import { MapControls } from "./MapControls.jsx";
+import { MapMarker } from "./MapMarker.jsx";
+import { MapSurface } from "./MapSurface.jsx";
+import { findMarkerAt } from "./markers.js";
+import { useAssetCamera } from "./use-asset-camera.js";
+import { useMarkers } from "./use-markers.js";
+
+function openAsset(asset) {
+  openPath(getAssetPath(asset));
+}
+
+/**
+ * The map of `assets` with its controls. `children` float at the top.
+ *
+ * @param {object} props
+ * @param {object[]} [props.fittedAssets] The assets that the map opens on.
+ * @param {Set<string>} [props.highlightedIds] If given, every other asset is dimmed.
+ * @param {(position: object) => void} [props.onLongPress]
+ */
+export function AssetMap({
+  assets,
+  fittedAssets = assets,
+  highlightedIds,
+  viewKey,
+  nowMs,
+  onAssetPress = openAsset,
+  onLongPress,
+  mainAction,
+  children,
+}) {
+  const getAsset = useProject().assets.get;
+  const { map, mode, setMode } = useAssetCamera({ fittedAssets, viewKey });
+  const { viewport } = map;
+  const markers = useMarkers({ assets, viewport, nowMs });
+  const [chooserAssets, setChooserAssets] = useState(null);
+
+  function getTouchedWorldPoint(point) {
+    return fromScreenPoint(point, map.liveCamera.get(), viewport.size);
+  }
+
+  function findTouchedMarker(point) {
+    return findMarkerAt(
+      markers,
+      toScreenPoint(getTouchedWorldPoint(point), viewport.camera, viewport.size),
+    );
+  }
+
+  function handleMarkerPress({ asset, assetIds }) {
+    if (asset) return onAssetPress(asset);
+
+    const clusterAssets = assetIds.map(getAsset);
+    const camera = getExpansionCamera(clusterAssets.map(toWorldPoint), viewport);
+    if (!camera) return setChooserAssets(clusterAssets);
+    setMode("free");
+    return map.moveToCamera(camera);
+  }
+
+  function handleTap(point) {
+    const marker = findTouchedMarker(point);
+    if (marker) handleMarkerPress(marker);
+  }
+
+  function handleZoom(zoomChange, focus) {
+    if (mode === "fit" || focus) setMode("free");
+    map.changeZoom(zoomChange, focus);
+  }
+
+  return (
+    <View style={commonStyles.fill}>
+      <MapSurface
+        map={map}
+        onTap={handleTap}
+        onDoubleTap={(point) => handleZoom(1, point)}
+        onLongPress={
+          onLongPress &&
+          ((point) => onLongPress(roundPosition(toCoordinates(getTouchedWorldPoint(point)))))
+        }
+        onDragStart={() => setMode("free")}
+      >
+        {markers.map((marker) => (
+          <MapMarker
+            key={marker.assetIds[0]}
+            marker={marker}
+            nowMs={nowMs}
+            isDimmed={highlightedIds && !marker.assetIds.some((id) => highlightedIds.has(id))}
+            onPress={() => handleMarkerPress(marker)}
+          />
+        ))}
+      </MapSurface>
+      <MapControls
+        viewport={viewport}
+        isFollowing={mode === "follow"}
+        mainAction={mainAction}
+        onFollow={() => setMode(mode === "follow" ? "free" : "follow")}
+        onFit={() => setMode("fit")}
+        onZoom={handleZoom}
+      >
+        {children}
+      </MapControls>
+      {chooserAssets && (
+        <AssetChooser
+          assets={chooserAssets}
+          nowMs={nowMs}
+          onSelect={onAssetPress}
+          onClose={() => setChooserAssets(null)}
+        />
+      )}
+    </View>
+  );
+}

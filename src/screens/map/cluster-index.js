@@ -1,0 +1,83 @@
+import Supercluster from "supercluster";
+
+import { getBounds, toCoordinates, toWorldPoint } from "../../../domain/mercator.js";
+import { FIELD_ZOOM, fitCamera, getWorldSize, MAX_ZOOM, TILE_SIZE } from "./camera.js";
+
+/** Assets closer than this many dp share a cluster. */
+export const CLUSTER_RADIUS = 44;
+
+function toBoundingBox({ minX, minY, maxX, maxY }) {
+  // Clamped, because Supercluster would wrap a box that crosses an edge to the other side.
+  const southWest = toCoordinates({ x: Math.max(0, minX), y: maxY });
+  const northEast = toCoordinates({ x: Math.min(1, maxX), y: minY });
+  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
+
+function createLevel(features, zoom) {
+  const supercluster = new Supercluster({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_RADIUS,
+    extent: TILE_SIZE,
+  }).load(features);
+  const groupsById = new Map();
+
+  function getGroup({ id, properties, geometry }) {
+    if (!groupsById.has(id)) {
+      const [lng, lat] = geometry.coordinates;
+      const assetIds = properties.cluster
+        ? supercluster.getLeaves(id, Infinity).map((leaf) => leaf.id)
+        : [id];
+      groupsById.set(id, { point: toWorldPoint({ lat, lng }), assetIds });
+    }
+    return groupsById.get(id);
+  }
+
+  return {
+    listGroups: (bounds) => supercluster.getClusters(toBoundingBox(bounds), zoom).map(getGroup),
+  };
+}
+
+/**
+ * Groups assets by position. Each zoom level is clustered when it is first shown, so the first
+ * pins wait for one level. The index knows only ids and positions, so a check does not outdate it.
+ */
+export function createClusterIndex(assets) {
+  const features = assets.map(({ id, lat, lng }) => ({
+    type: "Feature",
+    id,
+    properties: {},
+    geometry: { type: "Point", coordinates: [lng, lat] },
+  }));
+  const levelsByZoom = new Map();
+  let assetsById = null;
+
+  return {
+    /** Returns `{ point, assetIds }` for each pin and cluster in `bounds` at an integer `zoom`. */
+    listGroups(bounds, zoom) {
+      if (features.length === 0) return [];
+      if (!levelsByZoom.has(zoom)) levelsByZoom.set(zoom, createLevel(features, zoom));
+      return levelsByZoom.get(zoom).listGroups(bounds);
+    },
+
+    /** Returns whether `otherAssets` are the same assets at the same positions, in any order. */
+    isValidFor(otherAssets) {
+      if (otherAssets.length !== assets.length) return false;
+      assetsById ??= new Map(assets.map((asset) => [asset.id, asset]));
+      return otherAssets.every(
+        ({ id, lat, lng }) => assetsById.get(id)?.lat === lat && assetsById.get(id).lng === lng,
+      );
+    },
+  };
+}
+
+/** Returns the camera that opens up a cluster of `points`, or null if no zoom separates them. */
+export function getExpansionCamera(points, { camera, size }) {
+  const { minX, minY, maxX, maxY } = getBounds(points);
+  const largestSpan = Math.hypot(maxX - minX, maxY - minY) * getWorldSize(MAX_ZOOM);
+  if (largestSpan <= CLUSTER_RADIUS || camera.zoom >= MAX_ZOOM) return null;
+
+  const nextZoom = Math.floor(camera.zoom) + 1;
+  const target = fitCamera(points, size, Math.min(MAX_ZOOM, Math.max(FIELD_ZOOM, nextZoom + 1)));
+  return { ...target, zoom: Math.max(target.zoom, nextZoom) };
+}
