@@ -4,7 +4,7 @@ import { after, test } from "node:test";
 import { createApiClient, signUp, TEST_PASSWORD } from "../test-support/api/client.js";
 import { summarizeResults } from "../test-support/api/contract.js";
 import { buildItem, createProject } from "../test-support/api/project.js";
-import { blockSaves, waitUntil } from "../test-support/api/timing.js";
+import { blockSaves, waitForBlockedQueries, waitUntil } from "../test-support/api/timing.js";
 import { startTestBackend } from "../test-support/backend.js";
 import { spawnBackend } from "../test-support/backend-process.js";
 import { queryDatabase } from "../test-support/database.js";
@@ -52,6 +52,19 @@ test("creates a project once when two instances receive the same push", async (t
 
   assert.deepEqual(summarizeResults(await Promise.all(pushes)), ["ok", "ok"]);
   assert.equal((await client.listProjects()).length, 1);
+});
+
+test("delays a push while another instance has a transaction on its project", async (t) => {
+  const instance = await startInstance(t);
+  const project = await createProject(backend);
+  let push;
+
+  await backend.repositories.projects.runTransaction(project.projectId, () => {
+    push = instance.connectClient(project.admin).pushItem(project.buildItem("event.create"));
+    return waitForBlockedQueries(backend, 1);
+  });
+
+  assert.equal((await push).result, "ok");
 });
 
 test("misses and doubles no row when one of two instances is killed mid-push", async (t) => {

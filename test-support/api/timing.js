@@ -15,16 +15,20 @@ export async function waitUntil(checkCondition) {
   }
 }
 
+/** Resolves once `queryCount` queries on the database are waiting for a lock. */
+export function waitForBlockedQueries({ databaseUrl }, queryCount) {
+  const sql =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return waitUntil(async () => (await queryDatabase(databaseUrl, sql)).length >= queryCount);
+}
+
 /** Stops every push inside its transaction, just before it saves, until `release` is called. */
 export async function blockSaves({ databaseUrl }) {
   const connection = await connectToDatabase(databaseUrl);
   await connection.query("BEGIN; LOCK audit_log IN SHARE MODE");
 
-  const sql =
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
   return {
-    waitForBlockedQueries: (queryCount) =>
-      waitUntil(async () => (await queryDatabase(databaseUrl, sql)).length >= queryCount),
+    waitForBlockedQueries: (queryCount) => waitForBlockedQueries({ databaseUrl }, queryCount),
     release: () => connection.end(),
   };
 }
