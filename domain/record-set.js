@@ -1,4 +1,5 @@
 import { getCodeKey } from "./asset-codes.js";
+import { getEffectiveTime } from "./checks.js";
 import { COLLECTIONS } from "./constants.js";
 
 /** The secondary key by which `listByKey` finds the records of a collection. */
@@ -11,24 +12,40 @@ const KEY_GETTERS = {
   invites: (invite) => invite.email,
 };
 
-function createTable(getKey) {
-  const recordsById = new Map();
+function getUtcDay(event) {
+  return getEffectiveTime(event).slice(0, 10);
+}
+
+function createIndex(getKey) {
   const groupsByKey = new Map();
 
-  function removeFromGroup(record) {
-    const group = groupsByKey.get(getKey(record));
-    group.splice(group.lastIndexOf(record), 1);
-  }
+  return {
+    listKeys: () => Array.from(groupsByKey.keys()),
+    listRecords: (key) => groupsByKey.get(key)?.slice() ?? [],
+
+    replaceRecord(previous, record) {
+      if (previous) {
+        const previousGroup = groupsByKey.get(getKey(previous));
+        previousGroup.splice(previousGroup.lastIndexOf(previous), 1);
+      }
+      const key = getKey(record);
+      const group = groupsByKey.get(key);
+      if (group) group.push(record);
+      else groupsByKey.set(key, [record]);
+    },
+  };
+}
+
+function createTable(collection) {
+  const recordsById = new Map();
+  const keyIndex = createIndex(KEY_GETTERS[collection]);
+  const dayIndex = createIndex(getUtcDay);
 
   function putRecord(record) {
     const previous = recordsById.get(record.id);
-    if (previous) removeFromGroup(previous);
     recordsById.set(record.id, record);
-
-    const key = getKey(record);
-    const group = groupsByKey.get(key);
-    if (group) group.push(record);
-    else groupsByKey.set(key, [record]);
+    keyIndex.replaceRecord(previous, record);
+    if (collection === "events") dayIndex.replaceRecord(previous, record);
   }
 
   return {
@@ -36,14 +53,17 @@ function createTable(getKey) {
     get: (id) => recordsById.get(id),
     getCount: () => recordsById.size,
     list: () => Array.from(recordsById.values()),
-    listByKey: (key) => groupsByKey.get(key)?.slice() ?? [],
+    listByKey: keyIndex.listRecords,
+    listByDay: dayIndex.listRecords,
+    listDays: dayIndex.listKeys,
   };
 }
 
-function createOverlayTable(getKey, baseTable) {
-  const overlay = createTable(getKey);
+function createOverlayTable(collection, baseTable) {
+  const overlay = createTable(collection);
 
   function mergeRecords(baseRecords, overlayRecords) {
+    if (overlay.getCount() === 0) return baseRecords;
     return baseRecords.filter((record) => !overlay.get(record.id)).concat(overlayRecords);
   }
 
@@ -52,6 +72,8 @@ function createOverlayTable(getKey, baseTable) {
     get: (id) => overlay.get(id) ?? baseTable.get(id),
     list: () => mergeRecords(baseTable.list(), overlay.list()),
     listByKey: (key) => mergeRecords(baseTable.listByKey(key), overlay.listByKey(key)),
+    listByDay: (day) => mergeRecords(baseTable.listByDay(day), overlay.listByDay(day)),
+    listDays: () => [...new Set(baseTable.listDays().concat(overlay.listDays()))],
   };
 }
 
@@ -62,20 +84,19 @@ function mapCollections(createValue) {
 /**
  * Creates the in-memory records of one project: `project` and one table per collection. A table
  * has `put(record)`, `get(id)`, `list()` and `listByKey(key)`. A membership's `id` is its user id.
+ * Events are also indexed by the UTC date of their effective time: `listDays()`, `listByDay(day)`.
  *
  * @param {object | null} project Null if the project does not exist yet.
  */
 export function createRecordSet(project = null) {
-  return { project, ...mapCollections((collection) => createTable(KEY_GETTERS[collection])) };
+  return { project, ...mapCollections(createTable) };
 }
 
 /** Creates a record set that reads through to `base` and keeps its own changes apart from it. */
 export function createOverlayRecordSet(base) {
   return {
     project: base.project,
-    ...mapCollections((collection) =>
-      createOverlayTable(KEY_GETTERS[collection], base[collection]),
-    ),
+    ...mapCollections((collection) => createOverlayTable(collection, base[collection])),
   };
 }
 

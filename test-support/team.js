@@ -3,6 +3,7 @@ import { startFakeApi } from "../dev/fake-api/index.js";
 import { createAsset, updateAsset } from "../src/stores/asset-actions.js";
 import { createEvent } from "../src/stores/event-actions.js";
 import { createProject } from "../src/stores/project-actions.js";
+import { removeMember } from "../src/stores/team-actions.js";
 import { startDevice } from "./device.js";
 import { DEFAULT_POSITION } from "./fakes/gps.js";
 
@@ -90,11 +91,7 @@ export async function createTeam({ backend: givenBackend, platform } = {}) {
       }),
 
     async removeMember(device) {
-      await admin.workspace.saveWrite({
-        entity: "membership",
-        op: "remove",
-        payload: { id: device.workspace.user.id, projectId },
-      });
+      await removeMember(admin.workspace, { projectId, id: device.workspace.user.id });
       await admin.syncNow();
     },
 

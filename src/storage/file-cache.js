@@ -69,6 +69,16 @@ export function createFileCache({ files, directory, maxBytes }) {
       if (info) await addFile(name, info.size, (path) => files.moveFile(sourcePath, path));
     },
 
+    removeFiles(names) {
+      return runUpdate(`remove from ${directory}`, async () => {
+        const cachedNames = new Set(await files.listFileNames(directory));
+        for (const name of names) {
+          if (cachedNames.has(name)) await files.removePath(getPath(name));
+        }
+        totalBytes = null;
+      });
+    },
+
     removeAllFiles() {
       return runUpdate(`remove ${directory}`, async () => {
         await files.removePath(directory);

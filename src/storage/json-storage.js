@@ -73,6 +73,18 @@ function createScope({ keyValueStore, runExclusive, prefix }) {
       );
     },
 
+    /** Resolves to the approximate size of all values. */
+    async measureByteCount() {
+      let byteCount = 0;
+      for (const key of await listKeys("")) {
+        const json = await runOperation("getItem", key, () =>
+          keyValueStore.getItem(addPrefix(key)),
+        );
+        byteCount += json?.length ?? 0;
+      }
+      return byteCount;
+    },
+
     /** Returns the same interface for the keys under `scopePrefix`. */
     withPrefix(scopePrefix) {
       return createScope({ keyValueStore, runExclusive, prefix: addPrefix(scopePrefix) });

@@ -1,3 +1,4 @@
+import { listLatestEvents } from "../../domain/event-queries.js";
 import {
   COMMON_BAITS,
   COMMON_SPECIES,
@@ -6,13 +7,16 @@ import {
 } from "../../domain/names.js";
 
 const COMMON_NAMES = { species: COMMON_SPECIES, baitType: COMMON_BAITS };
+const SAMPLED_EVENT_COUNT = 2000;
 const MOST_USED_COUNT = 30;
 const MOST_USED_CHIP_COUNT = 3;
 const RECENT_COUNT = 2;
 
 /** Remembers the project's most used names, so that opening a form never reads the history. */
 export function refreshMostUsedNames({ projectStore, preferences }, projectId) {
-  const events = projectStore.getProject(projectId).events.list();
+  const events = listLatestEvents(projectStore.getProject(projectId).events, {
+    limit: SAMPLED_EVENT_COUNT,
+  });
   for (const field of Object.keys(COMMON_NAMES)) {
     preferences.setPreference(
       `${projectId}/mostUsed/${field}`,

@@ -19,5 +19,11 @@ export async function openPreferenceStore({ userStorage }) {
       store.setState({ [key]: value });
       await storage.writeValue(key, value).catch(ignoreStorageError);
     },
+
+    async removePreferences(keyPrefix) {
+      const removedKeys = await storage.listKeys(keyPrefix);
+      await storage.removeValues(removedKeys);
+      store.setState(Object.fromEntries(removedKeys.map((key) => [key, undefined])));
+    },
   };
 }

@@ -12,9 +12,13 @@ export function updateProject(workspace, { id, fields }) {
   return workspace.saveWrite({ entity: "project", op: "update", payload: { ...fields, id } });
 }
 
-/** Accepts an invite and starts the project's download. Resolves to the project id. */
+/** Accepts an invite and starts the project's download. */
 export async function joinProject(workspace, input) {
-  const { projectId } = await workspace.api.acceptInvite(parseInput(inviteAcceptanceSchema, input));
-  workspace.scheduler.resetBackoffAndSync();
-  return projectId;
+  const invite = parseInput(inviteAcceptanceSchema, input);
+  try {
+    await workspace.api.acceptInvite(invite);
+  } finally {
+    // Also after a failure: if only the response was lost, the code is used and the user has joined.
+    workspace.scheduler.resetBackoffAndSync();
+  }
 }

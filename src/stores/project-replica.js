@@ -7,7 +7,7 @@ import { createQueueOverlay, listChangedCollections } from "./queue-overlay.js";
 
 /**
  * What screens read of one project: the fields of the project record, and the properties below.
- * It also has one table per collection, with `get`, `list` and `listByKey`. A table's identity
+ * It also has one table per collection, read-only (see `createRecordSet`). A table's identity
  * changes only when its records do, so it can be a `useMemo` dependency.
  *
  * @typedef {object} ProjectView
@@ -21,7 +21,8 @@ import { createQueueOverlay, listChangedCollections } from "./queue-overlay.js";
 
 function createTableView(table) {
   let rows = null;
-  return { get: table.get, listByKey: table.listByKey, list: () => (rows ??= table.list()) };
+  const { put, ...readers } = table;
+  return { ...readers, list: () => (rows ??= table.list()) };
 }
 
 function countRows(changes) {

@@ -10,6 +10,7 @@ import { ignoreStorageError } from "../storage/storage-error.js";
 import { createApiClient } from "../sync/api-client.js";
 import { ignoreApiError } from "../sync/api-error.js";
 import { countUnsentWork } from "../sync/queue-entries.js";
+import { removeExportFiles } from "./export-files.js";
 import { openWorkspace } from "./workspace.js";
 
 /** Creates the store of who is signed in, with the actions that change it. */
@@ -43,8 +44,11 @@ export function createSessionStore({ services }) {
 
   async function lockRevokedSession() {
     currentSession = { ...currentSession, isRevoked: true };
-    await store.getState().workspace.closeConnection();
+    const { workspace } = store.getState();
+    await workspace.closeConnection();
     await sessionStorage.writeSession(currentSession).catch(ignoreStorageError);
+    // Earlier reports hold downloaded project data.
+    await removeExportFiles(workspace).catch(ignoreStorageError);
     store.setState({ status: "revoked" });
   }
 

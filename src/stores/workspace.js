@@ -45,6 +45,7 @@ export async function openWorkspace({ services, storage, session, onSessionError
     user,
     deviceId,
     directory,
+    userStorage,
     preferences,
     drafts,
     scheduler,

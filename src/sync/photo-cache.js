@@ -74,6 +74,11 @@ export function createPhotoCache({ files, api, directory, maxBytes = DEFAULT_MAX
       }
     },
 
+    async removePhotos(photos) {
+      await caches.full.removeFiles(photos.map(getFileName));
+      await caches.thumbnail.removeFiles(photos.map(getFileName));
+    },
+
     async removeAllPhotos() {
       await caches.full.removeAllFiles();
       await caches.thumbnail.removeAllFiles();

@@ -15,6 +15,11 @@ export function listUnsentPhotos(entries) {
   return entries.flatMap((entry) => entry.photos).filter((photo) => photo.uploadState !== "done");
 }
 
+/** Returns whether the server lacks the entry's write or any of its photos. */
+export function hasUnsentPart(entry) {
+  return isUnsent(entry) || listUnsentPhotos([entry]).length > 0;
+}
+
 /** Counts the records that the server does not have. A record with several writes counts once. */
 export function countUnsentWork(entries) {
   const recordIds = { asset: new Set(), event: new Set(), other: new Set() };

@@ -1,12 +1,8 @@
 import { hasPermission } from "../../domain/permissions.js";
 import { MINUTE_MS } from "../../domain/time.js";
-import { isRefusedForPermission, isUnsent, listUnsentPhotos } from "./queue-entries.js";
+import { hasUnsentPart, isRefusedForPermission } from "./queue-entries.js";
 
 const MAX_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
-
-function hasUnsentPart(entry) {
-  return isUnsent(entry) || listUnsentPhotos([entry]).length > 0;
-}
 
 function listPermissionWarnings({ entries, projects, syncState }) {
   function isBlockedByRole(entry) {

@@ -2,14 +2,14 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 const PRESSABLE_ROLES = /^(button|radio|checkbox|tab)$/;
 
-/** Resolves to the control with the accessible `name`, once it is on screen. */
-export function findControl(name) {
-  return screen.findByRole(PRESSABLE_ROLES, { name });
+/** Resolves to the topmost control with the accessible `name`, once it is on screen. */
+export async function findControl(name) {
+  return (await screen.findAllByRole(PRESSABLE_ROLES, { name })).at(-1);
 }
 
-/** Returns the control with the accessible `name`, or null. */
+/** Returns the topmost control with the accessible `name`, or null. */
 export function queryControl(name) {
-  return screen.queryByRole(PRESSABLE_ROLES, { name });
+  return screen.queryAllByRole(PRESSABLE_ROLES, { name }).at(-1) ?? null;
 }
 
 /** Presses each named control in turn, waiting for it to appear. */

@@ -17,6 +17,7 @@ import { openPath } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
 import { sortByName } from "../shared/sort-by-name.js";
 import { useFocusedValue } from "../shared/use-focused-value.js";
+import { JoinSheet } from "./JoinSheet.jsx";
 import { ProjectCard } from "./ProjectCard.jsx";
 import { ProjectNameSheet } from "./ProjectNameSheet.jsx";
 
@@ -52,6 +53,7 @@ export function ProjectsScreen() {
       }
       dock={
         <EqualColumns>
+          <Button label="Join with code" variant="outline" onPress={() => setSheetName("join")} />
           <Button label="New project" icon={Plus} onPress={() => setSheetName("create")} />
         </EqualColumns>
       }
@@ -68,6 +70,7 @@ export function ProjectsScreen() {
           onClose={() => setSheetName(null)}
         />
       )}
+      {sheetName === "join" && <JoinSheet onClose={() => setSheetName(null)} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import MapIcon from "lucide-react-native/icons/map";
+import Users from "lucide-react-native/icons/users";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { hasPermission } from "../../../domain/permissions.js";
@@ -7,7 +8,10 @@ import { useProject } from "../../stores/hooks.js";
 import { TabBarHeightContext } from "../shared/Screen.jsx";
 import { TAB_BAR_HEIGHT, TabBar } from "./TabBar.jsx";
 
-const TABS = [{ name: "index", label: "Assets", icon: MapIcon }];
+const TABS = [
+  { name: "index", label: "Assets", icon: MapIcon },
+  { name: "team", label: "Team", icon: Users, action: "team.view" },
+];
 
 /** The tabs of a project that the user's role allows. */
 export function ProjectTabs() {

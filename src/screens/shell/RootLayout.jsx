@@ -15,6 +15,9 @@ export function RootLayout() {
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="sign-up" />
       </Stack.Protected>
+      <Stack.Protected guard={status === "revoked"}>
+        <Stack.Screen name="revoked" />
+      </Stack.Protected>
     </Stack>
   );
 }

@@ -1,0 +1,1 @@
+export { RevokedScreen as default } from "../screens/auth/RevokedScreen.jsx";

@@ -1,0 +1,37 @@
+import { encodeInviteCode, INVITE_CODE_LENGTH } from "../../domain/invite-codes.js";
+import { ValidationError } from "../../domain/validation.js";
+
+/** Saves an invite with a new random code. Resolves to its id. */
+export async function createInvite(workspace, { projectId, email, role }) {
+  const members = workspace.projectStore.getProject(projectId).memberships.list();
+  if (members.some((member) => !member.removed && member.email === email.trim().toLowerCase())) {
+    throw new ValidationError({ email: "That person is already in this project" });
+  }
+
+  const { random } = workspace.services;
+  const code = encodeInviteCode(random.getRandomBytes(INVITE_CODE_LENGTH));
+  return workspace.saveWrite({
+    entity: "invite",
+    op: "create",
+    payload: { id: random.createId(), projectId, email, role, code },
+  });
+}
+
+/** Withdraws an invite, so that its code stops working. */
+export function withdrawInvite(workspace, { projectId, id }) {
+  return workspace.saveWrite({ entity: "invite", op: "remove", payload: { id, projectId } });
+}
+
+/** Changes the role of the member whose user id is `id`. */
+export function changeMemberRole(workspace, { projectId, id, role }) {
+  return workspace.saveWrite({
+    entity: "membership",
+    op: "update",
+    payload: { id, projectId, role },
+  });
+}
+
+/** Removes the member whose user id is `id`. */
+export function removeMember(workspace, { projectId, id }) {
+  return workspace.saveWrite({ entity: "membership", op: "remove", payload: { id, projectId } });
+}
