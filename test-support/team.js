@@ -1,6 +1,8 @@
 import { addMember } from "../dev/fake-api/add-member.js";
 import { startFakeApi } from "../dev/fake-api/index.js";
+import { toLocalDate } from "../domain/dates.js";
 import { createAsset, updateAsset } from "../src/stores/asset-actions.js";
+import { createAssignment } from "../src/stores/assignment-actions.js";
 import { createEvent } from "../src/stores/event-actions.js";
 import { createProject } from "../src/stores/project-actions.js";
 import { removeMember } from "../src/stores/team-actions.js";
@@ -89,6 +91,23 @@ export async function createTeam({ backend: givenBackend, platform } = {}) {
         user: device.workspace.user,
         role,
       }),
+
+    /** Assigns new traps RR-1 to RR-`assetCount` to a member, and syncs both devices. */
+    async assignTraps(device, assetCount) {
+      const assets = [];
+      for (let number = 1; number <= assetCount; number += 1)
+        assets.push(await admin.addAsset({ code: `RR-${number}` }));
+      const fields = {
+        title: "Ridge line",
+        assetIds: assets.map(({ id }) => id),
+        assigneeId: device.workspace.user.id,
+        dueDate: toLocalDate(Date.now()),
+      };
+      await createAssignment(admin.workspace, { projectId, fields });
+      await admin.syncNow();
+      await device.syncNow();
+      return assets;
+    },
 
     async removeMember(device) {
       await removeMember(admin.workspace, { projectId, id: device.workspace.user.id });

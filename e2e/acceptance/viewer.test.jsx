@@ -37,6 +37,9 @@ for (const route of [
   "assets/ASSET/notes",
   "assets/ASSET/log",
   "events/EVENT/notes",
+  "events/new",
+  "assignments/new",
+  "work",
   "team",
 ]) {
   test(`a viewer's link to ${route} leads to the map`, async () => {

@@ -34,3 +34,8 @@ export function getNewAssetPath(projectId, point) {
     point ? `assets/new?lat=${point.lat}&lng=${point.lng}` : "assets/new",
   );
 }
+
+/** Returns the path of the screen of an assignment run. */
+export function getRunPath({ projectId, assignmentId }) {
+  return getAssignmentPath({ projectId, id: assignmentId }, "run");
+}

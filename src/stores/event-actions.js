@@ -1,3 +1,4 @@
+import { getLastBaitType } from "../../domain/checks.js";
 import { getEventPosition } from "../../domain/position.js";
 import { toTimestamp } from "../../domain/time.js";
 import { rememberRecentNames } from "./name-suggestions.js";
@@ -42,4 +43,22 @@ export function voidEvent(workspace, { projectId, id, voidReason }) {
     op: "void",
     payload: { id, projectId, voidReason },
   });
+}
+
+/** Saves a one-tap check on `asset`. Rebaiting records the asset's last bait type. */
+export async function createQuickCheck(workspace, { asset, rebaited, fix }) {
+  const { projectId } = asset;
+  const fields = {
+    assetId: asset.id,
+    kind: "check",
+    trapState: asset.type === "trap" ? "set" : null,
+    rebaited,
+  };
+  if (rebaited) {
+    await workspace.projectStore.loadHistory(projectId);
+    fields.baitType = getLastBaitType(
+      workspace.projectStore.getProject(projectId).events.listByKey(asset.id),
+    );
+  }
+  return createEvent(workspace, { projectId, fields, fix });
 }

@@ -46,3 +46,9 @@ export async function saveForm(name) {
   await pressControls(name);
   await waitFor(() => expect(queryControl(name) === null).toBe(true));
 }
+
+/** Presses a control as soon as it is enabled. */
+export async function pressWhenEnabled(name) {
+  await waitFor(() => expect(queryControl(name)).toBeEnabled());
+  await pressControls(name);
+}

@@ -5,7 +5,6 @@ import { useMemo } from "react";
 import { View } from "react-native";
 
 import { sortEventsNewestFirst } from "../../../domain/checks.js";
-import { Button } from "../../components/Button.jsx";
 import { Chip } from "../../components/Chip.jsx";
 import { ChipBar } from "../../components/ChipBar.jsx";
 import { EmptyState } from "../../components/EmptyState.jsx";
@@ -13,6 +12,7 @@ import { Text } from "../../components/Text.jsx";
 import { commonStyles } from "../../components/theme.js";
 import { VirtualList } from "../../components/VirtualList.jsx";
 import { useNowMs, usePermission, useProject } from "../../stores/hooks.js";
+import { CheckButtons } from "../events/CheckButtons.jsx";
 import { EventRow } from "../events/EventRow.jsx";
 import { LocationBanner } from "../location/LocationBanner.jsx";
 import { useLocationWatch } from "../location/use-location-watch.js";
@@ -40,9 +40,7 @@ function AssetDetail({ asset }) {
       title={asset.code}
       isScrollable={false}
       headerRight={canEdit && <AssetHeaderActions asset={asset} />}
-      dock={
-        canLog && <Button label="Log check" onPress={() => openPath(getAssetPath(asset, "log"))} />
-      }
+      dock={canLog && <CheckButtons asset={asset} />}
     >
       <VirtualList
         data={events}

@@ -15,10 +15,14 @@ import { AssetRowList } from "./AssetRowList.jsx";
 
 const ORDER_OPTIONS = toOptions({ lastCheck: "Last check", nearest: "Nearest", code: "Code" });
 
-/** The searchable, sortable list of `assets`. `children` are shown above the rows. */
-export function AssetList({ assets, nowMs, emptyState, children }) {
+/**
+ * The searchable list of `assets`, which the user can sort unless there is a `fixedOrder`.
+ * `renderControls(matchingAssets)` is shown above the rows.
+ */
+export function AssetList({ assets, nowMs, fixedOrder, emptyState, renderControls, getRowProps }) {
   const [query, setQuery] = useState("");
-  const [order, setOrder] = usePreference("assetOrder", "lastCheck");
+  const [preferredOrder, setOrder] = usePreference("assetOrder", "lastCheck");
+  const order = fixedOrder ?? preferredOrder;
   const [position, refreshPosition] = useSortPosition();
   const deferredQuery = useDeferredValue(query);
   const origin = order === "nearest" ? position : null;
@@ -37,6 +41,7 @@ export function AssetList({ assets, nowMs, emptyState, children }) {
     <AssetRowList
       assets={matchingAssets}
       nowMs={nowMs}
+      getRowProps={getRowProps}
       ListHeaderComponent={
         <View style={commonStyles.listHeader}>
           <SearchField
@@ -44,8 +49,10 @@ export function AssetList({ assets, nowMs, emptyState, children }) {
             value={query}
             onChangeText={setQuery}
           />
-          {children}
-          <ChipGroup options={ORDER_OPTIONS} value={order} onChange={handleOrderChange} />
+          {renderControls(matchingAssets)}
+          {!fixedOrder && (
+            <ChipGroup options={ORDER_OPTIONS} value={order} onChange={handleOrderChange} />
+          )}
           {order === "nearest" && !position && (
             <Text variant="caption">Sorted by code until there is a GPS fix.</Text>
           )}

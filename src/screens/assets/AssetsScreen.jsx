@@ -62,6 +62,16 @@ function Assets() {
     );
   }
 
+  function renderListControls() {
+    return (
+      <>
+        <ChipBar>{filterChips}</ChipBar>
+        <DraftReminder />
+        <DownloadProgress project={project} />
+      </>
+    );
+  }
+
   function handleLongPress(position) {
     haptics.notifySelection();
     openPath(getNewAssetPath(project.id, position));
@@ -108,11 +118,8 @@ function Assets() {
           assets={assets}
           nowMs={nowMs}
           emptyState={<EmptyState icon={MapPin} {...emptyText} />}
-        >
-          <ChipBar>{filterChips}</ChipBar>
-          <DraftReminder />
-          <DownloadProgress project={project} />
-        </AssetList>
+          renderControls={renderListControls}
+        />
       )}
       {isOfflineSheetOpen && <OfflineMapSheet onClose={() => setIsOfflineSheetOpen(false)} />}
     </Screen>

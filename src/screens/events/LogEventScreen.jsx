@@ -7,13 +7,14 @@ import { EVENT_KINDS } from "../../../domain/constants.js";
 import { LIMITS } from "../../../domain/limits.js";
 import { Button } from "../../components/Button.jsx";
 import { ChipGroup } from "../../components/ChipGroup.jsx";
+import { getOpenRun } from "../../stores/assignment-run.js";
 import { createEvent } from "../../stores/event-actions.js";
 import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { DraftScreen } from "../drafts/DraftScreen.jsx";
 import { useDraftForm } from "../drafts/use-draft-form.js";
 import { LocationBanner } from "../location/LocationBanner.jsx";
 import { useLocationWatch } from "../location/use-location-watch.js";
-import { getAssetPath } from "../paths.js";
+import { getAssetPath, getRunPath } from "../paths.js";
 import { NotesPhotosEditor } from "../photos/NotesPhotosEditor.jsx";
 import {
   ASSET_TYPE_NOUNS,
@@ -51,10 +52,15 @@ function StateField({ form, asset }) {
   );
 }
 
+function getReturnPath(workspace, asset) {
+  const run = getOpenRun(workspace);
+  return run?.currentAssetId === asset.id ? getRunPath(run) : getAssetPath(asset);
+}
+
 function LogEvent({ asset }) {
   const workspace = useWorkspace();
   const { events } = useProject();
-  const { kind: routeKind, returnPath = getAssetPath(asset) } = useLocalSearchParams();
+  const isFurtherCatch = useLocalSearchParams().kind === "catch";
   const { showSuccess } = useFeedback();
   const getFix = useLocationWatch();
   const { confirmDistance, distanceSheet } = useDistanceCheck(asset);
@@ -63,7 +69,6 @@ function LogEvent({ asset }) {
     [events, asset.id],
   );
   const catchPath = getAssetPath(asset, "log?kind=catch");
-  const isFurtherCatch = routeKind === "catch";
 
   const form = useDraftForm({
     path: isFurtherCatch ? catchPath : getAssetPath(asset, "log"),
@@ -78,11 +83,11 @@ function LogEvent({ asset }) {
       });
       showSuccess("Saved on this phone");
     },
-    onSaved: () => returnToPath(returnPath),
+    onSaved: () => returnToPath(getReturnPath(workspace, asset)),
   });
 
   function openFurtherCatch() {
-    router.replace(`${catchPath}&returnPath=${encodeURIComponent(returnPath)}`);
+    router.replace(catchPath);
   }
 
   return (
@@ -123,5 +128,5 @@ function LogEvent({ asset }) {
   );
 }
 
-/** Logs an event on an asset. Saving returns to Asset detail, or to the route's `returnPath`. */
+/** Logs an event on an asset. Saving returns to Asset detail, or to the assignment run. */
 export const LogEventScreen = withPermission("event.create", withRecord("asset", LogEvent));

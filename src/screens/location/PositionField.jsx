@@ -14,13 +14,18 @@ export function PositionField({ form, ...pickerProps }) {
     form.setValues({ position: newPosition });
   }
 
+  // A saved asset takes the fix of this moment. A new record goes back to following the fix.
+  function handleUseFix() {
+    handleChange(pickerProps.assetId ? fix : null);
+  }
+
   return (
     <>
       <PositionPicker position={position} onChange={handleChange} {...pickerProps} />
       <PositionStatus
         position={position}
         error={!position && form.fieldErrors.lat}
-        onUseFix={fix && form.values.position && (() => handleChange(fix))}
+        onUseFix={fix && form.values.position && handleUseFix}
       />
     </>
   );

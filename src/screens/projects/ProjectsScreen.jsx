@@ -11,7 +11,6 @@ import { IconButton } from "../../components/IconButton.jsx";
 import { LoadingState } from "../../components/LoadingState.jsx";
 import { useNowMs, useProjectsById, useWorkspace } from "../../stores/hooks.js";
 import { createProject } from "../../stores/project-actions.js";
-import { useOpenDraftRestore } from "../drafts/use-open-draft-restore.js";
 import { getProjectPath } from "../paths.js";
 import { openPath } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
@@ -20,6 +19,7 @@ import { useFocusedValue } from "../shared/use-focused-value.js";
 import { JoinSheet } from "./JoinSheet.jsx";
 import { ProjectCard } from "./ProjectCard.jsx";
 import { ProjectNameSheet } from "./ProjectNameSheet.jsx";
+import { useScreenRestore } from "./use-screen-restore.js";
 
 function NoProjects() {
   const isFirstSyncRunning = useStore(
@@ -38,7 +38,7 @@ export function ProjectsScreen() {
     (project) => !project.archived,
   );
   const [sheetName, setSheetName] = useState(null);
-  useOpenDraftRestore();
+  useScreenRestore();
 
   async function handleCreate(values) {
     openPath(getProjectPath(await createProject(workspace, values)));

@@ -1,3 +1,4 @@
+const MAX_LISTED_NAMES = 5;
 const COMPASS_POINTS = [
   "north",
   "north-east",
@@ -65,4 +66,12 @@ export function formatBytes(byteCount) {
 /** Joins the parts that are present with a bullet. */
 export function joinParts(parts) {
   return parts.filter(Boolean).join(" • ");
+}
+
+/** Returns the names of the first few `items`, as in "A, B, C and 4 more". */
+export function formatNameList(items, getName) {
+  const names = items.slice(0, MAX_LISTED_NAMES).map(getName).join(", ");
+  return items.length > MAX_LISTED_NAMES
+    ? `${names} and ${items.length - MAX_LISTED_NAMES} more`
+    : names;
 }

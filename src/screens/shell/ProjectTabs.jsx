@@ -1,4 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Footprints from "lucide-react-native/icons/footprints";
 import MapIcon from "lucide-react-native/icons/map";
 import Users from "lucide-react-native/icons/users";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +12,8 @@ import { TAB_BAR_HEIGHT, TabBar } from "./TabBar.jsx";
 
 const TABS = [
   { name: "index", label: "Assets", icon: MapIcon },
+  { name: "work", label: "Work", icon: ClipboardCheck, action: "assignment.perform" },
+  { name: "activity", label: "Activity", icon: Footprints },
   { name: "team", label: "Team", icon: Users, action: "team.view" },
 ];
 

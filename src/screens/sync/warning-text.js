@@ -3,10 +3,8 @@ import moment from "moment";
 import { getWriteAction } from "../../../domain/write-schemas.js";
 import { MAX_PHOTO_ATTEMPTS } from "../../sync/photo-upload.js";
 import { REFUSAL_MESSAGES } from "../shared/error-messages.js";
-import { formatCount, joinParts } from "../shared/format.js";
+import { formatCount, formatNameList, joinParts } from "../shared/format.js";
 import { EVENT_KIND_LABELS, FIELD_LABELS } from "../shared/labels.js";
-
-const MAX_NAMED_RECORDS = 5;
 
 const PHOTO_FAILURE_CAUSES = {
   unreachable: "server unreachable",
@@ -38,13 +36,6 @@ export function describeEntry({ labels, write }) {
   return [labels.recordName || "Your", noun].filter(Boolean).join(" ");
 }
 
-function describeEntries(entries) {
-  const names = entries.slice(0, MAX_NAMED_RECORDS).map(describeEntry).join(", ");
-  return entries.length > MAX_NAMED_RECORDS
-    ? `${names} and ${entries.length - MAX_NAMED_RECORDS} more`
-    : names;
-}
-
 function describeAttempts({ failureCode, photos }) {
   if (failureCode === "missing_file") return "the record itself is safe";
   return photos.every((photo) => photo.uploadState === "failed")
@@ -55,7 +46,7 @@ function describeAttempts({ failureCode, photos }) {
 const DESCRIBERS = {
   permission_revoked: ({ projectName, entries }) => ({
     title: `Permission revoked for project ${projectName}`,
-    message: `Not sent: ${describeEntries(entries)}. This work stays on your phone, and syncs if an admin gives your role back.`,
+    message: `Not sent: ${formatNameList(entries, describeEntry)}. This work stays on your phone, and syncs if an admin gives your role back.`,
   }),
   access_removed: ({ projectName }) => ({
     title: `Permission revoked for project ${projectName}`,
@@ -67,7 +58,7 @@ const DESCRIBERS = {
   }),
   photos_failed: (warning) => ({
     title: `${formatCount(warning.photos.length, "photo")} failed: ${PHOTO_FAILURE_CAUSES[warning.failureCode] ?? "not accepted"}`,
-    message: joinParts([describeEntries(warning.entries), describeAttempts(warning)]),
+    message: joinParts([formatNameList(warning.entries, describeEntry), describeAttempts(warning)]),
   }),
   duplicate_code: ({ recordName, assignedCode, projectName }) => ({
     title: `${recordName} is now ${assignedCode}`,

@@ -1,0 +1,1 @@
+export { RepeatAssignmentScreen as default } from "../../../../../../screens/assignments/NewAssignmentScreen.jsx";

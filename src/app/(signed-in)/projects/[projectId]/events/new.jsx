@@ -1,0 +1,1 @@
+export { LogActivityScreen as default } from "../../../../../screens/activity/LogActivityScreen.jsx";

@@ -1,0 +1,74 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+
+import { getCompletionTime } from "../../../domain/assignments.js";
+import { Badge } from "../../components/Badge.jsx";
+import { ProgressBar } from "../../components/ProgressBar.jsx";
+import { Text } from "../../components/Text.jsx";
+import { commonStyles } from "../../components/theme.js";
+import { useProject, useWorkspace } from "../../stores/hooks.js";
+import { countCalendarDays, formatDate } from "../shared/format-time.js";
+import { formatCount } from "../shared/format.js";
+import { getMemberName } from "../shared/labels.js";
+
+function getBadgeProps({ assignment, state, completedAt, nowMs }) {
+  if (state === "cancelled") return { label: "Cancelled", tone: "grey" };
+  if (state === "done")
+    return {
+      label: completedAt ? `Done ${formatDate(completedAt, nowMs)}` : "Done",
+      tone: "green",
+    };
+
+  const lateDays = countCalendarDays(assignment.dueDate, nowMs);
+  if (lateDays > 0) return { label: `${formatCount(lateDays, "day")} late`, tone: "red" };
+  return lateDays === 0
+    ? { label: "Due today", tone: "amber" }
+    : { label: `Due ${formatDate(assignment.dueDate, nowMs)}`, tone: "grey" };
+}
+
+/** Returns "12 of 20 checked". */
+export function formatProgress({ checkedCount, assets }) {
+  return `${checkedCount} of ${assets.length} checked`;
+}
+
+/** The bar of a result of `getAssignmentProgress`, with its count and an optional `remark`. */
+export function AssignmentProgress({ progress, remark }) {
+  return (
+    <>
+      <ProgressBar
+        label="Progress"
+        ratio={progress.assets.length > 0 ? progress.checkedCount / progress.assets.length : 1}
+      />
+      <View style={[commonStyles.wrappingRow, { justifyContent: "space-between", rowGap: 0 }]}>
+        <Text variant="caption">{formatProgress(progress)}</Text>
+        <Text variant="caption">{remark}</Text>
+      </View>
+    </>
+  );
+}
+
+/** The title, due date, progress and assignee of an assignment, for use inside a card. */
+export function AssignmentSummary({ assignment, progress, nowMs }) {
+  const { user } = useWorkspace();
+  const project = useProject();
+  const { state } = progress;
+  const completedAt = useMemo(
+    () => state === "done" && getCompletionTime(assignment, project),
+    [state, assignment, project],
+  );
+
+  return (
+    <>
+      <View style={commonStyles.row}>
+        <Text variant="heading" style={commonStyles.fill}>
+          {assignment.title}
+        </Text>
+        <Badge {...getBadgeProps({ assignment, state, completedAt, nowMs })} />
+      </View>
+      <AssignmentProgress
+        progress={progress}
+        remark={assignment.assigneeId !== user.id && getMemberName(project, assignment.assigneeId)}
+      />
+    </>
+  );
+}
