@@ -20,4 +20,6 @@ export const LIMITS = {
   pushItems: 200,
   pushBytes: 4 * 1024 * 1024,
   assetsPerAssignment: 2000,
+  eventsPerProof: 3000,
+  photosPerProof: 1000,
 };

@@ -1,3 +1,5 @@
+import { attachDemoPhotos } from "./recording-scenes.js";
+
 export const ACCOUNT_SCENES = {
   "first use": {
     async run({ context, captureScreen, pressControls, typeText, waitForText }) {
@@ -21,6 +23,59 @@ export const ACCOUNT_SCENES = {
       await captureScreen("project-new");
       await pressControls("Create project");
       await captureScreen("map-empty");
+      for (const name of ["List", "Work", "Activity", "Reports", "Team"]) {
+        await pressControls(name);
+        await captureScreen(`${name.toLowerCase()}-empty`);
+      }
+    },
+  },
+
+  settings: {
+    account: "manager",
+    async run({ context, captureScreen, getControl, pressControls }) {
+      await pressControls("Settings");
+      await captureScreen("settings");
+      await pressControls("Change password", "Save password");
+      await captureScreen("settings-password");
+      await pressControls("Close sheet");
+      await getControl("Sign out").scrollIntoViewIfNeeded();
+      await captureScreen("settings-end");
+
+      await context.setOffline(true);
+      await pressControls(
+        /^Rimu Ridge/,
+        /^Archive project,/,
+        "Archive project",
+        /^Request permanent deletion,/,
+        "Request permanent deletion",
+      );
+      await captureScreen("project-settings");
+      await pressControls("Back", "Back", "Settings");
+      await captureScreen("settings-offline");
+      await pressControls("Sign out");
+      await captureScreen("sign-out-warning");
+    },
+  },
+
+  "lost access": {
+    account: "workerA",
+    async run(phone, { faults, pushWrite, sessions }) {
+      const { context, captureScreen, pressControls, waitForText } = phone;
+      await phone.openAsset("RR-13", "log");
+      await context.setOffline(true);
+      await attachDemoPhotos(phone);
+      await pressControls("Save check");
+      await pushWrite("membership.remove", { id: sessions.workerA.user.id });
+      await context.setOffline(false);
+      await pressControls(/Permission revoked/);
+      await captureScreen("sync-permission-revoked");
+
+      faults.enable("deviceRevoked");
+      await pressControls("Retry now");
+      await waitForText("Device revoked");
+      await captureScreen("device-revoked");
+      await pressControls("Sign out", "Sign out now");
+      await captureScreen("sign-in-waiting-work");
     },
   },
 };

@@ -6,11 +6,12 @@ import { parseArgs } from "node:util";
 
 import { launchBrowser, PHONE_VIEWPORT } from "../../test-support/browser/browser-phone.js";
 import { ACCOUNT_SCENES } from "./account-scenes.js";
+import { MANAGEMENT_SCENES } from "./management-scenes.js";
 import { MAP_SCENES } from "./map-scenes.js";
 import { RECORDING_SCENES } from "./recording-scenes.js";
 import { createScenePhone, startDemoBackend } from "./scene-phone.js";
 
-const SCENES = { ...ACCOUNT_SCENES, ...MAP_SCENES, ...RECORDING_SCENES };
+const SCENES = { ...ACCOUNT_SCENES, ...MAP_SCENES, ...RECORDING_SCENES, ...MANAGEMENT_SCENES };
 const VIEWPORTS = {
   phone: PHONE_VIEWPORT,
   small: { width: 320, height: 568 },

@@ -45,7 +45,7 @@ export const RECORDING_SCENES = {
       await captureScreen("event-notes");
       await pressControls("Close", "Void", "Wrong asset");
       await captureScreen("event-void");
-      await pressControls("Close sheet", "Back", "All photos");
+      await pressControls("Close sheet", "Back", "Photos");
       await captureScreen("gallery");
       await pressControls(/^Sync status/);
       await captureScreen("sync-offline");

@@ -39,3 +39,8 @@ export function getNewAssetPath(projectId, point) {
 export function getRunPath({ projectId, assignmentId }) {
   return getAssignmentPath({ projectId, id: assignmentId }, "run");
 }
+
+/** Returns the path of the change log of an asset or an event. */
+export function getChangeLogPath(record) {
+  return getRecordPath("changes", record);
+}

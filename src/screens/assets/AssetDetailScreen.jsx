@@ -16,7 +16,7 @@ import { CheckButtons } from "../events/CheckButtons.jsx";
 import { EventRow } from "../events/EventRow.jsx";
 import { LocationBanner } from "../location/LocationBanner.jsx";
 import { useLocationWatch } from "../location/use-location-watch.js";
-import { getAssetPath } from "../paths.js";
+import { getAssetPath, getChangeLogPath } from "../paths.js";
 import { HistoryState } from "../shared/HistoryState.jsx";
 import { openPath } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
@@ -56,10 +56,11 @@ function AssetDetail({ asset }) {
                 onPress={() => openPath(getAssetPath(asset, "map"))}
               />
               <Chip
-                label="All photos"
+                label="Photos"
                 icon={Images}
                 onPress={() => openPath(getAssetPath(asset, "gallery"))}
               />
+              <Chip label="Change log" onPress={() => openPath(getChangeLogPath(asset))} />
             </ChipBar>
             <Text variant="label" role="heading">
               History

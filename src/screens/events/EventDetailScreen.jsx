@@ -9,12 +9,13 @@ import { Button } from "../../components/Button.jsx";
 import { Card } from "../../components/Card.jsx";
 import { DetailList } from "../../components/DetailList.jsx";
 import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { ListRow } from "../../components/ListRow.jsx";
 import { RowGroup } from "../../components/RowGroup.jsx";
 import { Text } from "../../components/Text.jsx";
 import { commonStyles } from "../../components/theme.js";
 import { useNowMs, useProject, useRecordSyncState, useWorkspace } from "../../stores/hooks.js";
 import { AssetRow } from "../assets/AssetRow.jsx";
-import { getEventPath } from "../paths.js";
+import { getChangeLogPath, getEventPath } from "../paths.js";
 import { PhotoGrid } from "../photos/PhotoGrid.jsx";
 import { formatFullDateTime } from "../shared/format-time.js";
 import {
@@ -81,7 +82,10 @@ function EventDetail({ event }) {
         <PhotoGrid photos={listEventPhotos(project, event)} size={76} />
       </Card>
       <DetailList rows={listDetailRows({ project, event, asset, syncState })} />
-      <RowGroup>{asset && <AssetRow asset={asset} nowMs={nowMs} trailing={undefined} />}</RowGroup>
+      <RowGroup>
+        {asset && <AssetRow asset={asset} nowMs={nowMs} trailing={undefined} />}
+        <ListRow title="Change log" onPress={() => openPath(getChangeLogPath(event))} />
+      </RowGroup>
       {isVoiding && <VoidSheet event={event} onClose={() => setIsVoiding(false)} />}
     </Screen>
   );

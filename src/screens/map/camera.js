@@ -2,7 +2,7 @@
 // Screen points and sizes are in dp. Gestures call the worklets on the UI thread, and a worklet can
 // call only those that are defined above it.
 
-import { getBounds } from "../../../domain/mercator.js";
+import { getBounds, getWorldLengthM, toCoordinates } from "../../../domain/mercator.js";
 
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 0;
@@ -17,6 +17,7 @@ export const WORLD_CAMERA = { x: 0.5, y: 0.5, zoom: 0.6 };
 export const OVERSCAN = 96;
 
 const MAX_ZOOM_DRIFT = 0.5;
+const MAX_SCALE_WIDTH = 110;
 const FIT_RATIO = { width: 0.7, height: 0.65 };
 
 /** Returns the width of the whole world in dp. */
@@ -115,4 +116,13 @@ export function fitCamera(points, size, maxZoom = FIELD_ZOOM) {
     y: (minY + maxY) / 2,
     zoom: clampValue(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, maxZoom),
   };
+}
+
+/** Returns a round distance in `metres` at the camera's centre, and its `width` on screen. */
+export function getScale(camera) {
+  const metresPerDp = getWorldLengthM(toCoordinates(camera).lat) / getWorldSize(camera.zoom);
+  const maxMetres = MAX_SCALE_WIDTH * metresPerDp;
+  const magnitude = 10 ** Math.floor(Math.log10(maxMetres));
+  const metres = magnitude * ([5, 2].find((factor) => factor * magnitude <= maxMetres) ?? 1);
+  return { metres, width: metres / metresPerDp };
 }

@@ -70,7 +70,7 @@ test("the gallery opens the photos of the asset and of its events together", asy
   const { worker, asset } = await renderOfflineAsset({ photoCount: 1 });
   await worker.logEvent(asset, { photoCount: 2 });
 
-  await pressControls("All photos", /^Photo 3/);
+  await pressControls("Photos", /^Photo 3/);
 
   await expectText("3 of 3");
 });

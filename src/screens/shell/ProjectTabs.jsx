@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Footprints from "lucide-react-native/icons/footprints";
 import MapIcon from "lucide-react-native/icons/map";
@@ -14,6 +15,7 @@ const TABS = [
   { name: "index", label: "Assets", icon: MapIcon },
   { name: "work", label: "Work", icon: ClipboardCheck, action: "assignment.perform" },
   { name: "activity", label: "Activity", icon: Footprints },
+  { name: "reports", label: "Reports", icon: ChartColumn, action: "report.view" },
   { name: "team", label: "Team", icon: Users, action: "team.view" },
 ];
 
