@@ -1,5 +1,6 @@
 import moment from "moment";
 
+import { addDuration, MINUTE_MS } from "../../domain/time.js";
 import { addMember } from "../fake-api/add-member.js";
 import { DEMO_ACCOUNTS } from "./accounts.js";
 import { openApiSession } from "./api-session.js";
@@ -85,7 +86,14 @@ export async function seedDemo({ url: apiUrl, repositories }) {
   const assets = buildDemoAssets(random);
   const events = buildDemoEvents(random, assets);
   await createRecords("manager", "project", [{ id: projectId, name: "Rimu Ridge" }], startedAt);
-  await createRecords("manager", "asset", assets, startedAt);
+  await createRecords(
+    "manager",
+    "asset",
+    assets.map((asset, index) => ({
+      ...asset,
+      occurredAt: addDuration(startedAt, index * MINUTE_MS),
+    })),
+  );
   for (const name of ["workerA", "workerB"]) {
     await joinProject(name);
     await createRecords(

@@ -18,7 +18,11 @@ export const ACCOUNT_SCENES = {
       await waitForText(/No projects yet/);
       await captureScreen("projects-empty");
 
-      await pressControls("New project");
+      await pressControls("Join with code");
+      await typeText("Invite code", "ABCDE-12345");
+      await pressControls("Join project");
+      await captureScreen("project-join-error");
+      await pressControls("Close sheet", "New project");
       await typeText("Project name", "Pine Block 14");
       await captureScreen("project-new");
       await pressControls("Create project");
@@ -57,6 +61,15 @@ export const ACCOUNT_SCENES = {
     },
   },
 
+  "unreadable storage": {
+    async run({ context, captureScreen, launchApp, waitForText }) {
+      await context.addInitScript(() => delete IDBObjectStore.prototype.get);
+      await launchApp();
+      await waitForText("Couldn't open your records");
+      await captureScreen("load-failure");
+    },
+  },
+
   "lost access": {
     account: "workerA",
     async run(phone, { faults, pushWrite, sessions }) {
@@ -71,7 +84,7 @@ export const ACCOUNT_SCENES = {
       await captureScreen("sync-permission-revoked");
 
       faults.enable("deviceRevoked");
-      await pressControls("Retry now");
+      await phone.launchApp();
       await waitForText("Device revoked");
       await captureScreen("device-revoked");
       await pressControls("Sign out", "Sign out now");

@@ -19,7 +19,7 @@ export const MAP_SCENES = {
       await pressControls(/^RR-13/, "Show on map");
       await captureScreen("asset-on-map");
       await pressControls("Back", "Back");
-      await typeText("Search by code, label or notes", "zzz");
+      await typeText("Search code or notes", "zzz");
       await captureScreen("asset-list-no-match");
     },
   },

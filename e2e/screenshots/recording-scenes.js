@@ -45,7 +45,9 @@ export const RECORDING_SCENES = {
       await captureScreen("event-notes");
       await pressControls("Close", "Void", "Wrong asset");
       await captureScreen("event-void");
-      await pressControls("Close sheet", "Back", "Photos");
+      await pressControls("Close sheet", "Show on map");
+      await captureScreen("event-on-map");
+      await pressControls("Back", "Back", "Photos");
       await captureScreen("gallery");
       await pressControls(/^Sync status/);
       await captureScreen("sync-offline");

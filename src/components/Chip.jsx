@@ -23,11 +23,16 @@ export function Chip({
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isRaised && styles.raised, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        TrailingIcon && styles.withTrailingIcon,
+        isRaised && styles.raised,
+        isSelected && styles.selected,
+      ]}
       {...props}
     >
       {Icon && <Icon size={18} color={color} />}
-      <Text variant="bodyStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="bodyStrong" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       {TrailingIcon && <TrailingIcon size={16} color={color} />}
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     backgroundColor: colors.surface,
   },
+  withTrailingIcon: { gap: 2, paddingRight: spacing.sm },
   raised: { ...commonStyles.raised, borderColor: colors.surface },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1, fontSize: 15 },

@@ -1,5 +1,4 @@
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
-import Images from "lucide-react-native/icons/images";
 import MapIcon from "lucide-react-native/icons/map";
 import { useMemo } from "react";
 import { View } from "react-native";
@@ -57,7 +56,7 @@ function AssetDetail({ asset }) {
               />
               <Chip
                 label="Photos"
-                icon={Images}
+
                 onPress={() => openPath(getAssetPath(asset, "gallery"))}
               />
               <Chip label="Change log" onPress={() => openPath(getChangeLogPath(asset))} />

@@ -44,11 +44,7 @@ export function AssetList({ assets, nowMs, fixedOrder, emptyState, renderControl
       getRowProps={getRowProps}
       ListHeaderComponent={
         <View style={commonStyles.listHeader}>
-          <SearchField
-            placeholder="Search by code, label or notes"
-            value={query}
-            onChangeText={setQuery}
-          />
+          <SearchField placeholder="Search code or notes" value={query} onChangeText={setQuery} />
           {renderControls(matchingAssets)}
           {!fixedOrder && (
             <ChipGroup options={ORDER_OPTIONS} value={order} onChange={handleOrderChange} />

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { listAssetPhotos } from "../../../domain/photos.js";
 import { hasGpsFix } from "../../../domain/position.js";
 import { AssetIcon } from "../../components/AssetIcon.jsx";
-import { Badge } from "../../components/Badge.jsx";
+import { BadgeRow } from "../../components/Badge.jsx";
 import { Card } from "../../components/Card.jsx";
 import { CollapsibleText } from "../../components/CollapsibleText.jsx";
 import { Text } from "../../components/Text.jsx";
@@ -34,9 +34,9 @@ export function AssetSummary({ asset, nowMs }) {
 
   return (
     <Card>
-      <View style={commonStyles.row}>
+      <BadgeRow label={status.text} tone={status.tone}>
         <AssetIcon asset={asset} isOverdue={status.isOverdue} />
-        <View style={commonStyles.fill}>
+        <View style={commonStyles.shrink}>
           <Text variant="heading">{asset.label || asset.code}</Text>
           <Text variant="caption">
             {joinParts([
@@ -45,8 +45,7 @@ export function AssetSummary({ asset, nowMs }) {
             ])}
           </Text>
         </View>
-        <Badge label={status.text} tone={status.tone} />
-      </View>
+      </BadgeRow>
       <View>
         <AssetDirection asset={asset} />
         <Text variant="caption" selectable>

@@ -91,17 +91,17 @@ function Assets() {
           viewKey={`${project.id}/mapView`}
           nowMs={nowMs}
           onLongPress={canAdd && handleLongPress}
-          mainAction={renderAddButton(styles.floatingButton)}
-        >
-          <ChipBar>
-            {filterChips}
+          secondaryAction={
             <IconButton
               isRaised
               icon={Download}
               label="Save map for offline"
               onPress={() => setIsOfflineSheetOpen(true)}
             />
-          </ChipBar>
+          }
+          mainAction={renderAddButton(styles.floatingButton)}
+        >
+          <ChipBar>{filterChips}</ChipBar>
           <LocationBanner consequence="the map can't show where you are" />
           <DraftReminder />
           {!project.isDownloaded && project.role && (

@@ -57,17 +57,17 @@ export function AssetPicker({ assetIds, onChange, onDone }) {
         <ChipBar>
           <Chip
             isRaised={isMap}
-            icon={SquareCheck}
+
             label={`All ${formatNumber(shownAssets.length)}`}
             onPress={() => selectAssets(shownAssets)}
           />
           <Chip
             isRaised={isMap}
-            icon={SquareCheck}
+
             label="All overdue"
             onPress={() => selectAssets(filterAssets(shownAssets, { status: "overdue", nowMs }))}
           />
-          <Chip isRaised={isMap} icon={Square} label="None" onPress={() => onChange([])} />
+          <Chip isRaised={isMap} label="None" onPress={() => onChange([])} />
         </ChipBar>
       </>
     );

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 
 import { getCompletionTime } from "../../../domain/assignments.js";
-import { Badge } from "../../components/Badge.jsx";
+import { BadgeRow } from "../../components/Badge.jsx";
 import { ProgressBar } from "../../components/ProgressBar.jsx";
 import { Text } from "../../components/Text.jsx";
 import { commonStyles } from "../../components/theme.js";
@@ -59,12 +59,11 @@ export function AssignmentSummary({ assignment, progress, nowMs }) {
 
   return (
     <>
-      <View style={commonStyles.row}>
-        <Text variant="heading" style={commonStyles.fill}>
+      <BadgeRow {...getBadgeProps({ assignment, state, completedAt, nowMs })}>
+        <Text variant="heading" style={commonStyles.shrink}>
           {assignment.title}
         </Text>
-        <Badge {...getBadgeProps({ assignment, state, completedAt, nowMs })} />
-      </View>
+      </BadgeRow>
       <AssignmentProgress
         progress={progress}
         remark={assignment.assigneeId !== user.id && getMemberName(project, assignment.assigneeId)}

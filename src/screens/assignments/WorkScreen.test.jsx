@@ -61,7 +61,7 @@ test("All overdue chooses only the overdue assets", async () => {
 test("every asset of a search is chosen in one tap", async () => {
   await renderAssignedProject();
   await pressControls("Work", "Assign", "Choose assets");
-  await typeText("Search by code, label or notes", "rr");
+  await typeText("Search code or notes", "rr");
 
   await pressControls("All 2", /^Done/);
 

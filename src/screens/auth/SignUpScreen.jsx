@@ -32,7 +32,7 @@ export function SignUpScreen() {
       )}
       <TextField
         label="Your name"
-        placeholder="As it should appear on your records"
+        placeholder="Shown on your records"
         autoComplete="name"
         autoCapitalize="words"
         {...form.getTextProps("displayName")}

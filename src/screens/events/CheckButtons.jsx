@@ -1,5 +1,5 @@
 import { Button } from "../../components/Button.jsx";
-import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { ButtonRow } from "../../components/ButtonRow.jsx";
 import { createQuickCheck, voidEvent } from "../../stores/event-actions.js";
 import { useAppStores, useWorkspace } from "../../stores/hooks.js";
 import { getAssetPath } from "../paths.js";
@@ -54,7 +54,7 @@ export function CheckButtons({ asset, onSkip, onUndo }) {
 
   return (
     <>
-      <EqualColumns>
+      <ButtonRow>
         {QUICK_CHECKS[asset.type].map(({ label, rebaited }) => (
           <Button
             key={label}
@@ -64,8 +64,8 @@ export function CheckButtons({ asset, onSkip, onUndo }) {
             onPress={() => handleQuickCheck(rebaited)}
           />
         ))}
-      </EqualColumns>
-      <EqualColumns>
+      </ButtonRow>
+      <ButtonRow>
         {onSkip && (
           <Button
             label="Skip"
@@ -75,7 +75,7 @@ export function CheckButtons({ asset, onSkip, onUndo }) {
           />
         )}
         <Button label="Log check" onPress={() => openPath(getAssetPath(asset, "log"))} />
-      </EqualColumns>
+      </ButtonRow>
       {distanceSheet}
     </>
   );

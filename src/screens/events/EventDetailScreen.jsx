@@ -8,7 +8,7 @@ import { Banner } from "../../components/Banner.jsx";
 import { Button } from "../../components/Button.jsx";
 import { Card } from "../../components/Card.jsx";
 import { DetailList } from "../../components/DetailList.jsx";
-import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { ButtonRow } from "../../components/ButtonRow.jsx";
 import { ListRow } from "../../components/ListRow.jsx";
 import { RowGroup } from "../../components/RowGroup.jsx";
 import { Text } from "../../components/Text.jsx";
@@ -64,12 +64,12 @@ function EventDetail({ event }) {
       title={EVENT_KIND_LABELS[event.kind]}
       dock={
         canVoidEvent(subject) && (
-          <EqualColumns>
+          <ButtonRow>
             <Button label="Void" variant="dangerOutline" onPress={() => setIsVoiding(true)} />
             {canEditEventNotes(subject) && (
               <Button label="Fix notes" onPress={() => openPath(getEventPath(event, "notes"))} />
             )}
-          </EqualColumns>
+          </ButtonRow>
         )
       }
     >
@@ -84,6 +84,7 @@ function EventDetail({ event }) {
       <DetailList rows={listDetailRows({ project, event, asset, syncState })} />
       <RowGroup>
         {asset && <AssetRow asset={asset} nowMs={nowMs} trailing={undefined} />}
+        <ListRow title="Show on map" onPress={() => openPath(getEventPath(event, "map"))} />
         <ListRow title="Change log" onPress={() => openPath(getChangeLogPath(event))} />
       </RowGroup>
       {isVoiding && <VoidSheet event={event} onClose={() => setIsVoiding(false)} />}

@@ -61,3 +61,13 @@ test("shows a voided event struck through with its reason", async () => {
   await expectText("Voided: Wrong asset");
   expect(screen.getByText("Check • Set")).toHaveStyle({ textDecorationLine: "line-through" });
 });
+
+test("shows on the map where an event with no asset was recorded", async () => {
+  const { worker } = await renderOfflineAsset();
+  const fix = { lat: -41.4, lng: 174.9, accuracyM: 5, timestampMs: Date.now() };
+  await worker.logEvent(null, { kind: "observation", fix });
+
+  await pressControls("Back", "Activity", /^Observation/, "Show on map");
+
+  await expectText("Recorded here");
+});

@@ -10,6 +10,7 @@ import { openPath } from "../shared/navigation.js";
 import { AssetChooser } from "./AssetChooser.jsx";
 import { fromScreenPoint, toScreenPoint } from "./camera.js";
 import { getExpansionCamera } from "./cluster-index.js";
+import { EventPin } from "./EventPin.jsx";
 import { MapControls } from "./MapControls.jsx";
 import { MapMarker } from "./MapMarker.jsx";
 import { MapSurface } from "./MapSurface.jsx";
@@ -22,26 +23,27 @@ function openAsset(asset) {
 }
 
 /**
- * The map of `assets` with its controls. `children` float at the top.
+ * The map of `assets` with its controls. Other props go to `MapControls`.
  *
  * @param {object} props
- * @param {object[]} [props.fittedAssets] The assets that the map opens on.
+ * @param {object[]} [props.fittedPositions] The positions that the map opens on.
+ * @param {object} [props.event] An event whose position gets a pin of its own.
  * @param {Set<string>} [props.highlightedIds] If given, every other asset is dimmed.
  * @param {(position: object) => void} [props.onLongPress]
  */
 export function AssetMap({
   assets,
-  fittedAssets = assets,
+  fittedPositions = assets,
   highlightedIds,
   viewKey,
   nowMs,
   onAssetPress = openAsset,
   onLongPress,
-  mainAction,
-  children,
+  event,
+  ...controlProps
 }) {
   const getAsset = useProject().assets.get;
-  const { map, mode, setMode } = useAssetCamera({ fittedAssets, viewKey });
+  const { map, mode, setMode } = useAssetCamera({ fittedPositions, viewKey });
   const { viewport } = map;
   const markers = useMarkers({ assets, viewport, nowMs });
   const [chooserAssets, setChooserAssets] = useState(null);
@@ -98,17 +100,17 @@ export function AssetMap({
             onPress={() => handleMarkerPress(marker)}
           />
         ))}
+        {event && <EventPin event={event} viewport={viewport} />}
       </MapSurface>
       <MapControls
         viewport={viewport}
         isFollowing={mode === "follow"}
-        mainAction={mainAction}
+
         onFollow={() => setMode(mode === "follow" ? "free" : "follow")}
         onFit={() => setMode("fit")}
         onZoom={handleZoom}
-      >
-        {children}
-      </MapControls>
+        {...controlProps}
+      />
       {chooserAssets && (
         <AssetChooser
           assets={chooserAssets}

@@ -13,7 +13,7 @@ import { ZoomButtons } from "./ZoomButtons.jsx";
 // A shorter map has no room for a column of four buttons, so they form a square.
 const MIN_COLUMN_HEIGHT = 460;
 
-/** The controls that float over a map. `children` go at the top and `mainAction` bottom right. */
+/** The controls that float over a map. `children` go at the top, and the actions at the bottom. */
 export function MapControls({
   viewport,
   isFollowing,
@@ -21,6 +21,7 @@ export function MapControls({
   onFit,
   onZoom,
   mainAction,
+  secondaryAction,
   children,
 }) {
   const hasFix = useLocation((state) => state.fix !== null);
@@ -29,7 +30,10 @@ export function MapControls({
       <View style={styles.group}>{children}</View>
       <View style={styles.group}>
         <View style={[styles.row, { alignItems: "flex-end" }]}>
-          <ScaleBar camera={viewport.camera} />
+          <View style={styles.group}>
+            {secondaryAction}
+            <ScaleBar camera={viewport.camera} />
+          </View>
           <View
             style={[
               styles.group,

@@ -40,30 +40,30 @@ function useFollowing({ liveCamera, moveToCamera }, isFollowing) {
 }
 
 /**
- * A `useMap` map with a `mode`: "fit" keeps `fittedAssets` in view (or the user, when there are
+ * A `useMap` map with a `mode`: "fit" keeps `fittedPositions` in view (or the user, when there are
  * none), "follow" keeps the user in the centre, and "free" leaves the camera to the user.
  *
  * @param {object} options
  * @param {string} [options.viewKey] The preference under which the user's view is remembered.
  */
-export function useAssetCamera({ fittedAssets, viewKey }) {
+export function useAssetCamera({ fittedPositions, viewKey }) {
   const { preferences } = useWorkspace();
   const [rememberedCamera] = useState(() => preferences.getState()[viewKey]);
   const [mode, setMode] = useState(rememberedCamera ? "free" : "fit");
   const fittedFix = useLocation((state) =>
-    mode === "fit" && fittedAssets.length === 0 ? state.fix : null,
+    mode === "fit" && fittedPositions.length === 0 ? state.fix : null,
   );
   const map = useMap({
     getInitialCamera: (size) =>
-      rememberedCamera ?? fitAssetsOrPosition(fittedAssets, fittedFix, size),
+      rememberedCamera ?? fitAssetsOrPosition(fittedPositions, fittedFix, size),
     estimatedHeight: useWindowDimensions().height * ESTIMATED_HEIGHT_RATIO,
   });
   const { jumpToCamera } = map;
   const { camera, size } = map.viewport;
 
   useEffect(() => {
-    if (mode === "fit") jumpToCamera(fitAssetsOrPosition(fittedAssets, fittedFix, size));
-  }, [mode, fittedAssets, fittedFix, size, jumpToCamera]);
+    if (mode === "fit") jumpToCamera(fitAssetsOrPosition(fittedPositions, fittedFix, size));
+  }, [mode, fittedPositions, fittedFix, size, jumpToCamera]);
 
   useEffect(() => {
     if (!viewKey) return undefined;

@@ -1,11 +1,10 @@
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useMemo } from "react";
-import { View } from "react-native";
 
 import { filterAssets } from "../../../domain/asset-queries.js";
 import { listOpenAssignments } from "../../../domain/assignments.js";
-import { Badge } from "../../components/Badge.jsx";
+import { BadgeRow } from "../../components/Badge.jsx";
 import { Card } from "../../components/Card.jsx";
 import { IconText } from "../../components/IconText.jsx";
 import { Text } from "../../components/Text.jsx";
@@ -42,12 +41,11 @@ export function ProjectCard({ project, nowMs }) {
       label={`${project.name}, ${roleLabel}, ${counts.overdue} overdue, ${assignmentText}`}
       onPress={() => openPath(getProjectPath(project.id))}
     >
-      <View style={commonStyles.row}>
-        <Text variant="heading" style={commonStyles.fill}>
+      <BadgeRow label={roleLabel} tone={project.role ? "grey" : "amber"}>
+        <Text variant="heading" style={commonStyles.shrink}>
           {project.name}
         </Text>
-        <Badge label={roleLabel} tone={project.role ? "grey" : "amber"} />
-      </View>
+      </BadgeRow>
       <IconText icon={MapPin}>
         {formatCount(counts.active, "asset")}
         {counts.overdue > 0 && (

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 
 import { Button } from "../../components/Button.jsx";
 import { EmptyState } from "../../components/EmptyState.jsx";
-import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { ButtonRow } from "../../components/ButtonRow.jsx";
 import { IconButton } from "../../components/IconButton.jsx";
 import { LoadingState } from "../../components/LoadingState.jsx";
 import { useNowMs, useProjectsById, useWorkspace } from "../../stores/hooks.js";
@@ -52,10 +52,10 @@ export function ProjectsScreen() {
         <IconButton icon={Settings} label="Settings" onPress={() => openPath("/settings")} />
       }
       dock={
-        <EqualColumns>
+        <ButtonRow>
           <Button label="Join with code" variant="outline" onPress={() => setSheetName("join")} />
           <Button label="New project" icon={Plus} onPress={() => setSheetName("create")} />
-        </EqualColumns>
+        </ButtonRow>
       }
     >
       {projects.length === 0 && <NoProjects />}

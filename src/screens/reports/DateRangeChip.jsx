@@ -1,12 +1,13 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { Button } from "../../components/Button.jsx";
 import { Chip } from "../../components/Chip.jsx";
 import { ChipGroup } from "../../components/ChipGroup.jsx";
-import { EqualColumns } from "../../components/EqualColumns.jsx";
 import { Field } from "../../components/Field.jsx";
 import { Sheet } from "../../components/Sheet.jsx";
+import { commonStyles } from "../../components/theme.js";
 import { DateChip } from "../shared/DateChip.jsx";
 import { PRESET_NAMES } from "./range-presets.js";
 import { formatDateRange } from "./report-text.js";
@@ -38,7 +39,7 @@ export function DateRangeChip({ presetName, range, onChange }) {
           footer={<Button label="Show report" onPress={() => setIsOpen(false)} />}
         >
           <ChipGroup options={PRESET_OPTIONS} value={presetName} onChange={handlePreset} />
-          <EqualColumns>
+          <View style={commonStyles.wrappingRow}>
             <Field label="From">
               <DateChip
                 title="From"
@@ -57,7 +58,7 @@ export function DateRangeChip({ presetName, range, onChange }) {
                 }
               />
             </Field>
-          </EqualColumns>
+          </View>
         </Sheet>
       )}
     </>

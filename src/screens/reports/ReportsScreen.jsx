@@ -7,7 +7,7 @@ import { buildReport, listOverdueAssets } from "../../../domain/report.js";
 import { Banner, ErrorBanner } from "../../components/Banner.jsx";
 import { Button } from "../../components/Button.jsx";
 import { ChipBar } from "../../components/ChipBar.jsx";
-import { EqualColumns } from "../../components/EqualColumns.jsx";
+import { ButtonRow } from "../../components/ButtonRow.jsx";
 import { ListRow } from "../../components/ListRow.jsx";
 import { ProgressBar } from "../../components/ProgressBar.jsx";
 import { RowGroup } from "../../components/RowGroup.jsx";
@@ -39,10 +39,10 @@ function ExportButtons({ exporter }) {
   return (
     <>
       <ErrorBanner message={exporter.errorMessage} />
-      <EqualColumns>
+      <ButtonRow>
         <Button label="Proof of work" variant="outline" onPress={exporter.shareProof} />
         <Button label="Export CSV" onPress={exporter.shareCsv} />
-      </EqualColumns>
+      </ButtonRow>
     </>
   );
 }

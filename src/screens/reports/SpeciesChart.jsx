@@ -12,7 +12,7 @@ export function SpeciesChart({ species }) {
     <ReportCard title="Catches by species">
       {species.map(({ name, total }) => (
         <View key={name} accessible aria-label={`${name}: ${total}`} style={commonStyles.row}>
-          <Text style={{ width: "32%" }}>{name}</Text>
+          <Text style={{ width: "40%" }}>{name}</Text>
           <View aria-hidden style={commonStyles.fill}>
             <ProgressBar ratio={total / species[0].total} />
           </View>

@@ -1,3 +1,4 @@
+import { sortAssets } from "../../../domain/asset-queries.js";
 import { getEffectiveTime } from "../../../domain/checks.js";
 import { Avatar } from "../../components/Avatar.jsx";
 import { Badge } from "../../components/Badge.jsx";
@@ -8,13 +9,28 @@ import { formatDate, formatTimeAgo } from "../shared/format-time.js";
 import { formatCoordinates } from "../shared/format.js";
 import { ROLE_LABELS } from "../shared/labels.js";
 
+// About 1 km. Only assets this close are measured, so a large project is not sorted for each row.
+const NEARBY_DEGREES = 0.01;
+
+function describeLocation(assets, event) {
+  const asset = assets.get(event.assetId);
+  if (asset) return `At ${asset.code}`;
+
+  const nearbyAssets = assets
+    .list()
+    .filter(
+      ({ lat, lng }) => Math.abs(lat - event.lat) + Math.abs(lng - event.lng) < NEARBY_DEGREES,
+    );
+  const [nearestAsset] = sortAssets(nearbyAssets, "nearest", event);
+  return nearestAsset ? `Near ${nearestAsset.code}` : `At ${formatCoordinates(event)}`;
+}
+
 function describeActivity({ project, member, lastEvent, nowMs }) {
   if (!lastEvent)
     return member.role === "viewer"
       ? `Joined ${formatDate(member.joinedAt, nowMs)}`
       : "No records yet";
-  const locationName = project.assets.get(lastEvent.assetId)?.code ?? formatCoordinates(lastEvent);
-  return `At ${locationName}, ${formatTimeAgo(getEffectiveTime(lastEvent), nowMs)}`;
+  return `${describeLocation(project.assets, lastEvent)}, ${formatTimeAgo(getEffectiveTime(lastEvent), nowMs)}`;
 }
 
 /** A member's role, and where and when the member last recorded. */

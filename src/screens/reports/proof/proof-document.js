@@ -38,7 +38,7 @@ function buildAssetSection({ visitedAssets, missedAssets }) {
   const missedCodes = sortAssets(missedAssets, "code").map((asset) => asset.code);
   return buildHtml`<section><h2>Assets visited and missed</h2>${buildAssetPlot({ visitedAssets, missedAssets })}</section>
     <p><b>● ${formatNumber(visitedAssets.length)} visited</b> &ensp;
-    <b class="missed">✕ ${formatNumber(missedAssets.length)} missed</b> &ensp; ${missedCodes.join(", ")}</p>`;
+    <b class="missed">✕ ${formatNumber(missedAssets.length)} missed</b> (no check in this report) &ensp; ${missedCodes.join(", ")}</p>`;
 }
 
 function buildVisitSection(options) {

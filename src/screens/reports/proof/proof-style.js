@@ -21,6 +21,7 @@ export const PROOF_STYLE = buildHtml`<style>
   .visits { table-layout: fixed; }
   .plot { display: block; width: 100%; border-radius: 8px; background: ${colors.background}; }
   .muted { color: ${colors.secondaryText}; }
+  .accuracy { white-space: nowrap; }
   .notes { white-space: pre-wrap; }
   .missed { color: ${colors.overdue}; }
   .flag { display: inline-block; margin: 2px 2px 0 0; padding: 1px 5px; border-radius: 4px; background: ${tones.amber.background}; color: ${tones.amber.text}; font-weight: bold; }

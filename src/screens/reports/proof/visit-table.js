@@ -9,7 +9,7 @@ import { buildHtml } from "./html.js";
 function buildPosition(event, asset) {
   if (!hasGpsFix(event)) return buildHtml`<span class="flag">No GPS fix</span>`;
   return buildHtml`${describeEventDistance(event, asset) ?? formatCoordinates(event)}
-    <span class="muted">${formatAccuracy(event.accuracyM)}</span>
+    <span class="muted accuracy">${formatAccuracy(event.accuracyM)}</span>
     ${asset && isFarFromAsset(event, asset) && buildHtml`<span class="flag">Far from asset</span>`}`;
 }
 

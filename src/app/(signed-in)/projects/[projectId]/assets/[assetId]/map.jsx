@@ -1,1 +1,1 @@
-export { AssetOnMapScreen as default } from "../../../../../../screens/assets/AssetOnMapScreen.jsx";
+export { AssetMapScreen as default } from "../../../../../../screens/map/RecordMapScreen.jsx";

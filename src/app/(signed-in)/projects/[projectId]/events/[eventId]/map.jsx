@@ -1,0 +1,1 @@
+export { EventMapScreen as default } from "../../../../../../screens/map/RecordMapScreen.jsx";
