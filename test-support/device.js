@@ -52,8 +52,9 @@ export async function startDevice(options) {
     /** Ends the app with no chance to finish what it is doing. */
     killApp() {
       phone.killApp();
-      // Not awaited: this only clears timers, and a killed call never returns.
+      // Not awaited: these only clear timers, and a killed call never returns.
       device.stores.stopStores();
+      device.workspace?.closeConnection();
     },
 
     restartApp() {

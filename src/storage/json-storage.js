@@ -51,8 +51,10 @@ function createScope({ keyValueStore, runExclusive, prefix }) {
       );
     },
 
+    /** Omits the keys that have no value, which iOS still lists after an interrupted removal. */
     async readValuesByPrefix(keyPrefix) {
-      return readValues(await listKeys(keyPrefix));
+      const values = await readValues(await listKeys(keyPrefix));
+      return values.filter((value) => value !== null);
     },
 
     writeValue(key, value) {

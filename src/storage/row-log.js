@@ -69,7 +69,8 @@ export function createRowLog({ storage }) {
     async readRows(onRow) {
       let rowCount = 0;
       for (const number of (await listSegmentNumbers()).reverse()) {
-        const rows = await storage.readValue(number);
+        // iOS still lists the key of a segment whose removal was interrupted.
+        const rows = (await storage.readValue(number)) ?? [];
         rows.reverse().forEach(onRow);
         rowCount += rows.length;
       }

@@ -58,3 +58,21 @@ test("compaction leaves only the current rows", async () => {
 
   assert.deepEqual(await readAllRows(storage), [{ id: 1 }]);
 });
+
+test("keeps the current rows when the app is killed at any call of a compaction", async () => {
+  const currentRows = buildRows(20, "y".repeat(500));
+  let isCompacted = false;
+  for (let callCount = 0; !isCompacted; callCount += 1) {
+    const { phone, storage } = openPhoneStorage();
+    const log = createRowLog({ storage });
+    for (const rows of [buildRows(20), currentRows]) await log.appendRows(rows);
+
+    isCompacted = await Promise.race([
+      phone.killApp(callCount).then(() => false),
+      log.compactRows(currentRows).then(() => true),
+    ]);
+
+    const storedRows = await readAllRows(openPhoneStorage(phone).storage);
+    assert.deepEqual(storedRows.slice(0, currentRows.length), currentRows.toReversed());
+  }
+});

@@ -1,8 +1,12 @@
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+const MAX_MANIFEST_VALUE_LENGTH = 1024;
 
 /**
  * Creates an in-memory AsyncStorage with the limits of both platforms: Android cannot read a value
  * above 2 MB, `multiSet` is not atomic on iOS, and `multiGet` is deferred past later writes.
+ *
+ * iOS deletes the file of a long value before it rewrites its manifest of keys. A removal therefore
+ * fails on a full disk, and an incomplete one leaves a listed key whose value is null.
  *
  * @param {{ isFull: boolean }} disk Shared with the fake file system.
  */
@@ -48,6 +52,11 @@ export function createFakeKeyValueStore(disk) {
       async multiRemove(keys) {
         for (const key of keys) {
           await enterCall();
+          if (values.get(key)?.length > MAX_MANIFEST_VALUE_LENGTH) {
+            values.set(key, null);
+            await enterCall();
+          }
+          if (disk.isFull) throw [new Error("Failed to write manifest file")];
           values.delete(key);
         }
       },

@@ -28,8 +28,9 @@ function createOutputServices({ fileSystem, outputs }) {
 }
 
 /** Creates the hardware and storage of a phone, which persist across launches of the app. */
-export function createFakePhone({ apiUrl, platform = "android" }) {
-  const disk = { isFull: false, freeBytes: 8e9, writtenByteCount: 0 };
+export function createFakePhone({ apiUrl, platform = "android", createId = randomUUID }) {
+  // `isFull` becomes true when the phone's `callCount` reaches `fullAtCallCount`.
+  const disk = { isFull: false, fullAtCallCount: null, freeBytes: 8e9, writtenByteCount: 0 };
   const clock = { offsetMs: 0, getNowMs: () => Date.now() + clock.offsetMs };
   const fileSystem = createFakeFileSystem(disk);
   let currentProcess = null;
@@ -44,6 +45,8 @@ export function createFakePhone({ apiUrl, platform = "android" }) {
     gps: createFakeGps(clock),
     appState: createEmitter(),
     outputs: { sharedFiles: [], sharedTexts: [], haptics: [], systemCalls: [] },
+    /** The storage and network calls of every launch so far. */
+    callCount: 0,
 
     /**
      * Kills the app after `callCount` more storage or network calls: no later call has any effect
@@ -62,6 +65,8 @@ export function createFakePhone({ apiUrl, platform = "android" }) {
       currentProcess = ownProcess;
 
       async function enterCall() {
+        phone.callCount += 1;
+        if (phone.callCount === disk.fullAtCallCount) disk.isFull = true;
         ownProcess.remainingCallCount -= 1;
         if (ownProcess.remainingCallCount >= 0) return;
         ownProcess.onKilled();
@@ -71,7 +76,7 @@ export function createFakePhone({ apiUrl, platform = "android" }) {
       return {
         config: { apiUrl, platform, appVersion: "1.0.0" },
         clock,
-        random: { createId: randomUUID, getRandomBytes: randomBytes },
+        random: { createId, getRandomBytes: randomBytes },
         keyValueStore: phone.keyValueStore.createService(enterCall),
         files: fileSystem.createService(enterCall),
         http: phone.network.createHttpService(enterCall),
