@@ -39,6 +39,10 @@ export function hasUnsentWork(counts) {
   return Object.values(counts).some((count) => count > 0);
 }
 
+function listReferencedIds({ write: { payload } }) {
+  return [payload.projectId, payload.id, payload.assetId, ...(payload.assetIds ?? [])];
+}
+
 /**
  * Tracks the records whose `create` the server has not accepted. Later writes that refer to such a
  * record are held back.
@@ -51,16 +55,24 @@ export function createDependencyTracker() {
       if (write.op === "create") missingIds.add(write.payload.id);
     },
 
-    isHeldBack({ write: { payload } }) {
-      const referencedIds = [
-        payload.projectId,
-        payload.id,
-        payload.assetId,
-        ...(payload.assetIds ?? []),
-      ];
-      return referencedIds.some((id) => missingIds.has(id));
-    },
+    isHeldBack: (entry) => listReferencedIds(entry).some((id) => missingIds.has(id)),
   };
+}
+
+/** Returns a Map from each refused entry to the pending entries that are held back behind it. */
+export function groupHeldEntries(entries) {
+  const heldEntriesByRefusal = new Map();
+  const refusalsByRecordId = new Map();
+  for (const entry of entries.filter(isUnsent)) {
+    const missingId = listReferencedIds(entry).find((id) => refusalsByRecordId.has(id));
+    const refusal = entry.state === "refused" ? entry : refusalsByRecordId.get(missingId);
+    if (!refusal) continue;
+
+    if (refusal === entry) heldEntriesByRefusal.set(entry, []);
+    else heldEntriesByRefusal.get(refusal).push(entry);
+    if (entry.write.op === "create") refusalsByRecordId.set(entry.write.payload.id, refusal);
+  }
+  return heldEntriesByRefusal;
 }
 
 const syncStatesByEntries = new WeakMap();

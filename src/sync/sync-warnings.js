@@ -1,6 +1,6 @@
 import { hasPermission } from "../../domain/permissions.js";
 import { MINUTE_MS } from "../../domain/time.js";
-import { hasUnsentPart, isRefusedForPermission } from "./queue-entries.js";
+import { groupHeldEntries, hasUnsentPart, isRefusedForPermission } from "./queue-entries.js";
 
 const MAX_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
 
@@ -39,6 +39,19 @@ function listRefusalWarnings(entries) {
       isError: true,
       entries: [entry],
     }));
+}
+
+/** Adds `heldEntries`: the other writes that cannot be sent before those of the warning. */
+function addHeldEntries(warnings, entries) {
+  if (warnings.length === 0) return warnings;
+  const heldEntriesByRefusal = groupHeldEntries(entries);
+  return warnings.map((warning) => {
+    const listedEntries = new Set(warning.entries);
+    const heldEntries = warning.entries
+      .flatMap((entry) => heldEntriesByRefusal.get(entry) ?? [])
+      .filter((entry) => !listedEntries.has(entry));
+    return { ...warning, heldEntries };
+  });
 }
 
 function listPhotoWarnings(entries) {
@@ -85,8 +98,7 @@ export function listSyncWarnings(inputs) {
     (notice) => !permissionWarnings.some(({ id }) => id === notice.id),
   );
   return [
-    ...permissionWarnings,
-    ...listRefusalWarnings(entries),
+    ...addHeldEntries([...permissionWarnings, ...listRefusalWarnings(entries)], entries),
     ...listDeviceWarnings(syncState),
     ...listPhotoWarnings(entries),
     ...notices,
