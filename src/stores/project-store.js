@@ -87,10 +87,14 @@ export async function openProjectStore({ userStorage, queue, user, deviceId }) {
 
     /** Deletes the pulled records of a project from this phone. Its queued writes stay. */
     async removeProject(projectId) {
-      await getReplica(projectId).removeProject();
-      replicasById.delete(projectId);
-      const { [projectId]: removedProject, ...projects } = store.getState().projects;
-      store.setState({ projects });
+      try {
+        await getReplica(projectId).removeProject();
+      } finally {
+        // Also after a partial removal: the replica's cursor would skip the deleted records.
+        replicasById.delete(projectId);
+        const { [projectId]: removedProject, ...projects } = store.getState().projects;
+        store.setState({ projects });
+      }
     },
   };
 }
