@@ -8,9 +8,13 @@ export class FormatVersionError extends Error {
   }
 }
 
-/** Records the format version in a new store, and refuses a store of any other version. */
-export async function ensureFormatVersion(storage) {
-  const storedVersion = await storage.readValue("formatVersion");
-  if (storedVersion === null) await storage.writeValue("formatVersion", FORMAT_VERSION);
-  else if (storedVersion !== FORMAT_VERSION) throw new FormatVersionError(storedVersion);
+/** Refuses a store of any other version. A new store has no version yet. */
+export async function assertFormatVersion(storage) {
+  const storedVersion = (await storage.readValue("formatVersion")) ?? FORMAT_VERSION;
+  if (storedVersion !== FORMAT_VERSION) throw new FormatVersionError(storedVersion);
+}
+
+/** Records the format version. Sign-in calls this, because a launch must work on a full disk. */
+export function writeFormatVersion(storage) {
+  return storage.writeValue("formatVersion", FORMAT_VERSION);
 }

@@ -1,6 +1,8 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import { createQueueMirror } from "./queue-mirror.js";
+import { ignoreStorageError } from "./storage-error.js";
 
 /**
  * @typedef {object} QueueEntry
@@ -27,7 +29,7 @@ async function loadEntries({ storage, mirror }) {
   for (const writeId of mirrorOnlyIds) {
     const entry = await mirror.readEntry(writeId);
     if (!entry) continue;
-    await storage.writeValue(writeId, entry);
+    await storage.writeValue(writeId, entry).catch(ignoreStorageError);
     entries.push(entry);
   }
   return entries.sort((first, second) => first.sequence - second.sequence);
@@ -40,14 +42,37 @@ export async function openWriteQueue({ userStorage, files, directory }) {
   const initialEntries = await loadEntries({ storage, mirror });
   const store = createStore(() => ({ entries: initialEntries, lastChange: null }));
   let lastSequence = initialEntries.at(-1)?.sequence ?? 0;
+  // An update that overlapped a removal would store the removed entry again.
+  const runExclusive = pLimit(1);
 
   function getEntries() {
     return store.getState().entries;
   }
 
+  async function storeUpdates(updates) {
+    const queuedIds = new Set(getEntries().map((entry) => entry.write.id));
+    const queuedUpdates = updates.filter(({ entry }) => queuedIds.has(entry.write.id));
+    await storage.writeValues(queuedUpdates.map(({ entry }) => [entry.write.id, entry]));
+    for (const { previous, entry } of queuedUpdates) {
+      if (entry.photos !== previous.photos) await mirror.writeEntry(entry);
+    }
+  }
+
+  /** Removes the mirror files first, so that an interrupted removal restores nothing. */
+  async function removeEntries(removedEntries) {
+    if (removedEntries.length === 0) return;
+    const writeIds = new Set(removedEntries.map((entry) => entry.write.id));
+    for (const entry of removedEntries) await mirror.removeEntry(entry);
+    await storage.removeValues([...writeIds]);
+    store.setState({
+      entries: getEntries().filter((entry) => !writeIds.has(entry.write.id)),
+      lastChange: { removedEntries },
+    });
+  }
+
   /**
-   * Replaces each entry with the result of `getNextEntry`. Memory changes first: every push and
-   * upload is safe to repeat, so sync can make progress on a phone whose storage is full.
+   * Replaces each entry with the result of `getNextEntry`. On a full disk only memory changes:
+   * every push and upload is safe to repeat after a restart, so sync continues.
    */
   async function updateEntries(getNextEntry) {
     const updates = [];
@@ -59,16 +84,14 @@ export async function openWriteQueue({ userStorage, files, directory }) {
     if (updates.length === 0) return;
 
     store.setState({ entries, lastChange: { updates } });
-    await storage.writeValues(updates.map(({ entry }) => [entry.write.id, entry]));
-    for (const { previous, entry } of updates) {
-      if (entry.photos !== previous.photos) await mirror.writeEntry(entry);
-    }
+    await runExclusive(storeUpdates, updates).catch(ignoreStorageError);
   }
 
   return {
     ...store,
     getEntries,
     updateEntries,
+    removeEntries: (entries) => runExclusive(removeEntries, entries),
 
     /** Commits a new entry with one `setItem`. */
     async appendEntry(fields) {
@@ -88,18 +111,6 @@ export async function openWriteQueue({ userStorage, files, directory }) {
           ids.has(photo.id) ? getNextPhoto(photo) : photo,
         );
         return { ...entry, photos: photos.filter(Boolean) };
-      });
-    },
-
-    /** Removes the mirror files first, so that an interrupted removal restores nothing. */
-    async removeEntries(removedEntries) {
-      if (removedEntries.length === 0) return;
-      const writeIds = new Set(removedEntries.map((entry) => entry.write.id));
-      for (const entry of removedEntries) await mirror.removeEntry(entry);
-      await storage.removeValues([...writeIds]);
-      store.setState({
-        entries: getEntries().filter((entry) => !writeIds.has(entry.write.id)),
-        lastChange: { removedEntries },
       });
     },
   };

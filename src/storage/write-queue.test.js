@@ -60,3 +60,27 @@ test("does not list an entry that could not be stored", async () => {
 
   assert.deepEqual(queue.getEntries(), []);
 });
+
+test("restores its entries from files on a full disk", async () => {
+  const { phone, queue } = await openFilledQueue(3);
+  phone.keyValueStore.values.clear();
+  phone.disk.isFull = true;
+  assert.deepEqual(await readAfterRestart(phone), queue.getEntries());
+});
+
+test("does not restore an entry that was updated during its removal", async () => {
+  const { phone, queue } = await openFilledQueue(1);
+
+  await Promise.all([
+    queue.removeEntries(queue.getEntries()),
+    queue.updateEntries((entry) => ({ ...entry, photos: [] })),
+  ]);
+
+  assert.deepEqual(await readAfterRestart(phone), []);
+});
+
+test("opens when the app was killed after iOS deleted a value but not its key", async () => {
+  const { phone, queue } = await openFilledQueue(1);
+  phone.keyValueStore.values.set("queue/removed", null);
+  assert.deepEqual(await readAfterRestart(phone), queue.getEntries());
+});

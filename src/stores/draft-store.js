@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { ValidationError } from "../../domain/validation.js";
+import { createDraftStorage } from "../storage/draft-storage.js";
 import { ignoreStorageError, StorageError } from "../storage/storage-error.js";
 import { removeUnsentPhotoFiles } from "../storage/unsent-photos.js";
 import { createDraftPhotoActions } from "./draft-photos.js";
@@ -24,16 +25,15 @@ export function hasDraftContent(draft) {
 // The app can end between a save and the removal of its draft. The queue then owns the photos.
 async function loadUnsavedDrafts(storage, queue) {
   const savedIds = new Set(queue.getEntries().map((entry) => entry.draftId));
-  const drafts = await storage.readValuesByPrefix("");
-  await storage.removeValues(
-    drafts.filter((draft) => savedIds.has(draft.id)).map((draft) => draft.key),
-  );
+  const drafts = await storage.readDrafts();
+  for (const draft of drafts.filter(({ id }) => savedIds.has(id)))
+    await storage.removeDraft(draft.key).catch(ignoreStorageError);
   return drafts.filter((draft) => !savedIds.has(draft.id));
 }
 
 /** Opens the store of unfinished forms: `{ drafts, hasWriteFailed }`, with drafts by key. */
 export async function openDraftStore({ userStorage, services, directory, queue, preferences }) {
-  const storage = userStorage.withPrefix("drafts");
+  const storage = createDraftStorage({ userStorage });
   const storedDrafts = await loadUnsavedDrafts(storage, queue);
   const store = createStore(() => ({
     drafts: Object.fromEntries(storedDrafts.map((draft) => [draft.key, draft])),
@@ -66,7 +66,7 @@ export async function openDraftStore({ userStorage, services, directory, queue, 
     if (!previous) return false;
 
     putDraft({ ...previous, ...getFields(previous) });
-    const isStored = await storage.writeValue(key, getDraft(key)).then(
+    const isStored = await storage.writeDraft(getDraft(key)).then(
       () => true,
       () => false,
     );
@@ -77,7 +77,7 @@ export async function openDraftStore({ userStorage, services, directory, queue, 
   async function removeDraft(key) {
     const { [key]: removedDraft, ...drafts } = store.getState().drafts;
     store.setState({ drafts });
-    await storage.removeValues([key]);
+    await storage.removeDraft(key);
   }
 
   const photoActions = createDraftPhotoActions({
@@ -93,6 +93,7 @@ export async function openDraftStore({ userStorage, services, directory, queue, 
   return {
     ...store,
     getDraft,
+    retryFailedWrites: storage.retryFailedWrites,
     removePhoto: photoActions.removePhoto,
     retryPhoto: photoActions.retryPhoto,
     /** Stores any of `isOpen` and `title`. */

@@ -20,6 +20,11 @@ function submitPhotos(device) {
   return device.workspace.drafts.submitDraft(KEY, (draft) => draft.photos);
 }
 
+function saveAsset(device, draft) {
+  const fields = { type: "trap", code: "A", lat: 0, lng: 0 };
+  return createAsset(device.workspace, { projectId: device.project.id, fields, draft });
+}
+
 for (const [description, size, expectedSize] of [
   ["reduces a large photo to a 2048 px long edge", { width: 3000, height: 4000 }, [1536, 2048]],
   ["does not enlarge a small photo", { width: 400, height: 300 }, [400, 300]],
@@ -66,10 +71,9 @@ test("deletes the files of a draft that is discarded during processing", async (
 
 test("does not restore a draft that was saved just before the app was killed", async (t) => {
   const device = await startDraftWithPhotos(t);
-  const fields = { type: "trap", code: "A", lat: 0, lng: 0 };
   let isKilled = false;
   device.workspace.drafts.submitDraft(KEY, async (draft) => {
-    await createAsset(device.workspace, { projectId: device.project.id, fields, draft });
+    await saveAsset(device, draft);
     device.killApp();
     isKilled = true;
   });
@@ -79,4 +83,30 @@ test("does not restore a draft that was saved just before the app was killed", a
 
   assert.equal(device.workspace.drafts.getDraft(KEY), undefined);
   assert.ok(device.phone.fileSystem.documents.has(device.project.photos.list()[0].localUri));
+});
+
+/** Saves a draft as an asset. The disk fills before the draft can be removed. */
+async function saveDraftAndFillDisk(t) {
+  const device = await startDraftWithPhotos(t);
+  await device.workspace.drafts.submitDraft(KEY, async (draft) => {
+    await saveAsset(device, draft);
+    device.phone.disk.isFull = true;
+  });
+  return device;
+}
+
+test("opens without a saved draft that a full disk still holds", async (t) => {
+  const device = await saveDraftAndFillDisk(t);
+  await device.restartApp();
+  assert.equal(device.workspace.drafts.getDraft(KEY), undefined);
+});
+
+test("does not restore a saved draft whose removal failed once its record has synced", async (t) => {
+  const device = await saveDraftAndFillDisk(t);
+  device.phone.disk.isFull = false;
+  await device.goOnline();
+
+  await device.restartApp();
+
+  assert.equal(device.workspace.drafts.getDraft(KEY), undefined);
 });

@@ -1,5 +1,6 @@
 // Actions on the data that this phone holds. None of them removes unsynced work.
 
+import { removeQueueEntries } from "../sync/queue-cleanup.js";
 import { hasUnsentPart } from "../sync/queue-entries.js";
 import { removeOfflineMap } from "./offline-map-actions.js";
 
@@ -30,7 +31,8 @@ export async function removeProjectCopy(workspace, projectId) {
   for (const notice of syncStore.getState().notices) {
     if (notice.projectId === projectId) await syncStore.dismissNotice(notice.id);
   }
-  await queue.removeEntries(
+  await removeQueueEntries(
+    workspace,
     queue.getEntries().filter((entry) => entry.projectId === projectId && !hasUnsentPart(entry)),
   );
   await projectStore.removeProject(projectId);

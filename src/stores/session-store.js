@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { signInSchema, signUpSchema } from "../../domain/account-schemas.js";
 import { parseInput } from "../../domain/validation.js";
-import { ensureFormatVersion } from "../storage/format-version.js";
+import { assertFormatVersion, writeFormatVersion } from "../storage/format-version.js";
 import { createJsonStorage } from "../storage/json-storage.js";
 import { createSessionStorage } from "../storage/session-storage.js";
 import { ignoreStorageError } from "../storage/storage-error.js";
@@ -30,7 +30,6 @@ export function createSessionStore({ services }) {
 
   async function endSession() {
     const { workspace } = store.getState();
-    await sessionStorage.removeSession();
     await workspace.closeConnection();
     currentSession = null;
 
@@ -54,7 +53,10 @@ export function createSessionStore({ services }) {
 
   async function handleSessionError(session, error) {
     if (session !== currentSession) return;
-    await (error.code === "device_revoked" ? lockRevokedSession() : endSession());
+    if (error.code === "device_revoked") return lockRevokedSession();
+    // A token that a full disk keeps stored gets the same response after the next launch.
+    await sessionStorage.removeSession().catch(ignoreStorageError);
+    await endSession();
   }
 
   async function openSession(session) {
@@ -62,9 +64,7 @@ export function createSessionStore({ services }) {
       services,
       storage,
       session,
-      // After a storage failure, the next request meets the same error and tries again.
-      onSessionError: (error) =>
-        runTransition(handleSessionError, session, error).catch(ignoreStorageError),
+      onSessionError: (error) => runTransition(handleSessionError, session, error),
     });
     currentSession = session;
     if (!session.isRevoked) workspace.scheduler.startSync();
@@ -73,6 +73,7 @@ export function createSessionStore({ services }) {
 
   async function registerAndOpenSession({ token, user }) {
     const { platform, appVersion } = services.config;
+    await writeFormatVersion(storage);
     const installationId = await sessionStorage.getInstallationId();
     const device = await createApiClient({ services, token }).registerDevice({
       platform,
@@ -87,7 +88,7 @@ export function createSessionStore({ services }) {
   async function restoreSession() {
     store.setState({ status: "loading" });
     try {
-      await ensureFormatVersion(storage);
+      await assertFormatVersion(storage);
       const session = await sessionStorage.readSession();
       if (session) await openSession(session);
       else
@@ -116,6 +117,7 @@ export function createSessionStore({ services }) {
   async function signOut() {
     if (!currentSession) return;
     const { token } = currentSession;
+    await sessionStorage.removeSession();
     await endSession();
     // Not awaited: signing out must also work with no connection.
     createApiClient({ services, token }).signOut().catch(ignoreApiError);

@@ -104,3 +104,28 @@ test("does not treat an unreadable session as signed out", async (t) => {
 
   assert.equal(admin.session.getState().status, "failed");
 });
+
+test("opens an empty store on a full disk", async (t) => {
+  const { admin } = await startTeam(t);
+  admin.phone.keyValueStore.values.clear();
+  admin.phone.disk.isFull = true;
+
+  await admin.restartApp();
+
+  assert.equal(admin.session.getState().status, "signedOut");
+});
+
+test("records the format version at sign-in", async (t) => {
+  const { admin } = await startTeam(t);
+  assert.equal(admin.phone.keyValueStore.values.get("formatVersion"), "1");
+});
+
+test("a 401 ends the session on a full disk", async (t) => {
+  const { admin, faults } = await startTeam(t);
+  admin.phone.disk.isFull = true;
+  faults.enable("invalidSession");
+
+  await syncUntilStatus(admin, "signedOut");
+
+  assert.equal(admin.workspace, null);
+});

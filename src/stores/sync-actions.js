@@ -1,4 +1,5 @@
 import { removeUnsentPhotoFiles } from "../storage/unsent-photos.js";
+import { removeQueueEntries } from "../sync/queue-cleanup.js";
 import { listUnsentPhotos } from "../sync/queue-entries.js";
 
 /** "Retry now": gives failed photos five new attempts, resets the backoff and syncs. */
@@ -25,8 +26,9 @@ export async function retryEntries({ queue, scheduler }, entries) {
 }
 
 /** Deletes queued writes and their photos. Only the user's explicit choice leads here. */
-export async function discardEntries({ queue, scheduler, services }, entries) {
-  await queue.removeEntries(entries);
+export async function discardEntries(workspace, entries) {
+  const { scheduler, services } = workspace;
+  await removeQueueEntries(workspace, entries);
   await removeUnsentPhotoFiles(
     services.files,
     entries.flatMap((entry) => entry.photos),

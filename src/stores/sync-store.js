@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { compareTimestamps } from "../../domain/time.js";
+import { ignoreStorageError } from "../storage/storage-error.js";
 
 const NOTICE_PREFIX = "notices/";
 
@@ -34,8 +35,9 @@ export async function openSyncStore({ userStorage }) {
       store.setState({ cycleResult: "ok", lastSyncAt: serverTime });
     },
 
+    /** A notice that cannot be stored still shows until the app closes. */
     async addNotice(notice) {
-      await userStorage.writeValue(NOTICE_PREFIX + notice.id, notice);
+      await userStorage.writeValue(NOTICE_PREFIX + notice.id, notice).catch(ignoreStorageError);
       store.setState({ notices: [...listOtherNotices(notice.id), notice] });
     },
 

@@ -33,7 +33,7 @@ export async function openWorkspace({ services, storage, session, onSessionError
 
   await removeExportFiles({ services, directory }).catch(ignoreStorageError);
 
-  const syncContext = { services, api, queue, projectStore, syncStore, photoCache };
+  const syncContext = { services, api, queue, projectStore, syncStore, drafts, photoCache };
   const scheduler = createSyncScheduler({
     runCycle: (isInterrupted) => runSyncCycle(syncContext, isInterrupted),
     syncStore,
@@ -47,7 +47,6 @@ export async function openWorkspace({ services, storage, session, onSessionError
     directory,
     userStorage,
     preferences,
-    drafts,
     scheduler,
     tileCache: createTileCache({ files, api, directory }),
     saveWrite: createWriteSaver({

@@ -18,13 +18,15 @@ function listUploadablePhotos({ queue, projectStore }) {
 }
 
 /** Resolves to the error of a failed attempt, or null. */
-async function uploadPhoto({ api, queue, syncStore, services }, photo) {
+async function uploadPhoto({ api, queue, syncStore, photoCache }, photo) {
   function updatePhoto(fields) {
     return queue.updatePhotos([photo.id], (current) => ({ ...current, ...fields }));
   }
 
-  // Android reports a missing file as a network error.
-  if (!(await services.files.exists(photo.localUri))) {
+  // Android reports a missing file as a network error. The file is in the cache if an earlier upload
+  // succeeded and its result could not be stored.
+  const localUri = await photoCache.findPath(photo, "full");
+  if (!localUri) {
     await updatePhoto({ uploadState: "failed", failureCode: "missing_file" });
     return null;
   }
@@ -32,7 +34,7 @@ async function uploadPhoto({ api, queue, syncStore, services }, photo) {
   // "uploading" is never stored, so a photo that was in flight is pending after a restart.
   syncStore.setState({ uploadingPhotoId: photo.id });
   try {
-    const { remoteKey } = await api.uploadPhoto(photo);
+    const { remoteKey } = await api.uploadPhoto({ ...photo, localUri });
     syncStore.setState((state) => ({ uploadedPhotoCount: state.uploadedPhotoCount + 1 }));
     await updatePhoto({ uploadState: "done", remoteKey, failureCode: null });
     return null;

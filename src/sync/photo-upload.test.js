@@ -5,6 +5,8 @@ import { downloadProject } from "../../test-support/sync-checks.js";
 import { startTeam } from "../../test-support/team.js";
 import { waitUntil } from "../../test-support/wait-until.js";
 import { removeAssetPhoto } from "../stores/asset-actions.js";
+import { retrySync } from "../stores/sync-actions.js";
+import { MAX_PHOTO_ATTEMPTS } from "./photo-upload.js";
 
 /** Starts a team whose admin is offline with one asset and its photos queued. */
 async function queuePhotos(t, photoCount) {
@@ -139,5 +141,35 @@ test("removing a photo cancels its pending upload", async (t) => {
   await admin.goOnline();
 
   assert.deepEqual(listUploads(admin), ["POST /sync/push"]);
+  assert.equal(admin.getSyncStatus().kind, "synced");
+});
+
+test("uploads every photo on a full disk", async (t) => {
+  const { team, admin } = await queuePhotos(t, 3);
+  admin.phone.disk.isFull = true;
+
+  await admin.goOnline();
+
+  assert.equal(await countServerPhotos(team), 3);
+});
+
+test("Retry now uploads a failed photo on a full disk", async (t) => {
+  const { team, admin, faults } = await queuePhotos(t, 1);
+  faults.enable("photoStoreError");
+  for (let attempt = 0; attempt < MAX_PHOTO_ATTEMPTS; attempt += 1) await admin.goOnline();
+  faults.reset();
+  admin.phone.disk.isFull = true;
+
+  await retrySync(admin.workspace);
+
+  assert.equal(await countServerPhotos(team), 1);
+});
+
+test("does not report a pending photo as missing when an earlier upload cached its file", async (t) => {
+  const { admin, photos } = await queuePhotos(t, 1);
+  await admin.workspace.photoCache.addUploadedPhoto(photos[0]);
+
+  await admin.goOnline();
+
   assert.equal(admin.getSyncStatus().kind, "synced");
 });

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { LIMITS } from "../../domain/limits.js";
+import { getWriteAction } from "../../domain/write-schemas.js";
 import { downloadProject, listWarningCodes } from "../../test-support/sync-checks.js";
 import { startTeam } from "../../test-support/team.js";
+import { waitUntil } from "../../test-support/wait-until.js";
 import { editEventNotes } from "../stores/event-actions.js";
 import { discardEntries, retryEntries } from "../stores/sync-actions.js";
 
@@ -36,6 +39,11 @@ async function startOfflineWorker(t) {
   const worker = await team.addMember("editor");
   worker.goOffline();
   return { team, admin: team.admin, worker, asset };
+}
+
+async function reconnectForOneCycle(device) {
+  device.phone.network.setConnected(true);
+  await waitUntil(() => !device.workspace.syncStore.getState().isRunning);
 }
 
 test("one record exists after a push commits and its response is lost", async (t) => {
@@ -74,6 +82,19 @@ test("a refused write holds back only the writes that depend on it", async (t) =
     ["Bad", "asset", "refused"],
     ["Bad", "event", "pending"],
   ]);
+});
+
+test("the warning of a refused write lists the writes that are held behind it", async (t) => {
+  const team = await startTeam(t);
+  await syncWithRefusedAsset(team);
+  const heldEvent = team.admin.getEntries()[1].write.payload;
+
+  await editEventNotes(team.admin.workspace, { ...heldEvent, notes: "Edited" });
+
+  assert.deepEqual(
+    team.admin.getSyncStatus().warnings[0].heldEntries.map(({ write }) => getWriteAction(write)),
+    ["event.create", "event.update"],
+  );
 });
 
 test("retrying a refused write also sends the writes behind it", async (t) => {
@@ -134,6 +155,28 @@ test("warns that an edit lost to a newer one", async (t) => {
 
   assert.equal(worker.project.assets.get(asset.id).label, "Newer");
   assert.deepEqual(listWarningCodes(worker), ["stale_write"]);
+});
+
+test("sends every batch in one cycle on a full disk", async (t) => {
+  const { team, worker, asset } = await startOfflineWorker(t);
+  const eventCount = LIMITS.pushItems + 1;
+  for (let index = 0; index < eventCount; index += 1) await worker.logEvent(asset);
+  worker.phone.disk.isFull = true;
+
+  await reconnectForOneCycle(worker);
+
+  assert.equal((await downloadProject(team)).events.list().length, eventCount);
+});
+
+test("warns about a renamed code on a full disk", async (t) => {
+  const { admin, worker } = await startOfflineWorker(t);
+  await Promise.all([worker, admin].map((device) => device.addAsset({ code: "RR-16" })));
+  await admin.syncNow();
+  worker.phone.disk.isFull = true;
+
+  await worker.goOnline();
+
+  assert.deepEqual(listWarningCodes(worker), ["storage_failed", "duplicate_code"]);
 });
 
 async function syncAfterRemoval(t) {

@@ -1,5 +1,12 @@
 import { removeUnsentPhotoFiles } from "../storage/unsent-photos.js";
 
+/** Takes entries out of the queue. Rejects, and keeps them, on a full disk. */
+export async function removeQueueEntries({ queue, drafts }, entries) {
+  // Only its entry keeps a saved draft whose removal failed from returning after a restart.
+  await drafts.retryFailedWrites();
+  await queue.removeEntries(entries);
+}
+
 /** Takes photos out of the queue and deletes their files. */
 export async function discardQueuedPhotos({ queue, services }, photos) {
   await queue.updatePhotos(
@@ -22,7 +29,8 @@ export async function cancelRemovedPhotos(context) {
 }
 
 /** After a complete pull, removes the writes and photos that the pulled records now include. */
-export async function removePulledEntries({ queue, projectStore, photoCache }) {
+export async function removePulledEntries(context) {
+  const { queue, projectStore, photoCache } = context;
   const { projects } = projectStore.getState();
   // A project without access is not pulled, so its entries stay as the phone's only copy.
   function isPulled(entry) {
@@ -47,7 +55,8 @@ export async function removePulledEntries({ queue, projectStore, photoCache }) {
       ? { ...entry, state: "pulled" }
       : entry,
   );
-  await queue.removeEntries(
+  await removeQueueEntries(
+    context,
     queue.getEntries().filter((entry) => isPulled(entry) && entry.photos.length === 0),
   );
 }

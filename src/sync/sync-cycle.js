@@ -24,23 +24,36 @@ function prefetchAssetThumbnails({ projectStore, photoCache }) {
   photoCache.prefetchThumbnails(photos).catch(ignoreApiError).catch(ignoreStorageError);
 }
 
+// A full disk does not end the cycle: the server is reachable, and photos can still upload.
+async function pullChanges(context) {
+  try {
+    const { serverTime, hasRoleChanged } = await pullProjects(context);
+    await removePulledEntries(context);
+    await context.syncStore.recordSuccess(serverTime);
+    return { isStored: true, hasRoleChanged };
+  } catch (error) {
+    ignoreStorageError(error);
+    context.syncStore.setState({ cycleResult: "storage" });
+    return { isStored: false, hasRoleChanged: false };
+  }
+}
+
 /**
  * Runs one cycle (push, pull, photos) and records its result in the sync store. Never rejects.
  *
- * @param {object} context `{ api, queue, projectStore, syncStore, photoCache, services }`.
+ * @param {object} context `{ api, queue, projectStore, syncStore, drafts, photoCache, services }`.
  * @param {() => boolean} isInterrupted Whether another cycle is waiting or sync was stopped.
  * @returns {Promise<{ hasFailed: boolean, hasMoreWork: boolean }>}
  */
 export async function runSyncCycle(context, isInterrupted) {
   const { queue, syncStore } = context;
   try {
-    await pushQueue(context);
-    const { serverTime, hasRoleChanged } = await pullProjects(context);
     await cancelRemovedPhotos(context);
-    await removePulledEntries(context);
-    await syncStore.recordSuccess(serverTime);
-
+    await pushQueue(context);
+    const { isStored, hasRoleChanged } = await pullChanges(context);
     const { hasUploaded, hasFailed } = await uploadPhotos(context, isInterrupted);
+    if (!isStored) return { hasFailed: true, hasMoreWork: false };
+
     prefetchAssetThumbnails(context);
     const canRetryWrites = hasRoleChanged && queue.getEntries().some(isRefusedForPermission);
     return { hasFailed, hasMoreWork: canRetryWrites || (hasUploaded && !hasFailed) };
