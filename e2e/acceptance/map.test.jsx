@@ -38,6 +38,12 @@ for (const [edge, direction] of [
   ["east", 1],
   ["west", -1],
 ]) {
+  test(`each pin shows once when the map is panned to the ${edge} edge`, async () => {
+    await renderWorldMap();
+    await panMap(-5000 * direction, 0);
+    expect(listPinCodes()).toEqual(["East", "West"]);
+  });
+
   test(`a long press beyond the ${edge} edge gives a longitude within -180 to 180`, async () => {
     const admin = await renderWorldMap();
     await panMap(-5000 * direction, 0);
