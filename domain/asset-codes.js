@@ -13,7 +13,8 @@ export function getCodeKey(code) {
 
 const sortKeysByCode = new Map();
 
-function getSortKey(code) {
+/** Returns a string that sorts codes naturally (A2 before A10) under `<`, with no collator. */
+export function getCodeSortKey(code) {
   let sortKey = sortKeysByCode.get(code);
   if (sortKey === undefined) {
     sortKey = getCodeKey(code).replace(/\d+/g, (digits) =>
@@ -22,14 +23,6 @@ function getSortKey(code) {
     sortKeysByCode.set(code, sortKey);
   }
   return sortKey;
-}
-
-/** Comparator for natural order (A2 before A10), without a platform call per comparison. */
-export function compareCodes(first, second) {
-  const firstKey = getSortKey(first);
-  const secondKey = getSortKey(second);
-  if (firstKey === secondKey) return 0;
-  return firstKey < secondKey ? -1 : 1;
 }
 
 /** Returns whether an asset other than `assetId` has `code`. Retired assets count. */

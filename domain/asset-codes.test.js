@@ -2,14 +2,15 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { buildAsset, buildRecords } from "../test-support/builders.js";
-import { compareCodes, getAvailableCode, isCodeUsed, suggestNextCode } from "./asset-codes.js";
+import { getAvailableCode, getCodeSortKey, isCodeUsed, suggestNextCode } from "./asset-codes.js";
+import { sortByKey } from "./sort-by-key.js";
 
 function buildAssetTable(codes) {
   return buildRecords({ assets: codes.map((code) => buildAsset({ code })) }).assets;
 }
 
 test("sorts codes naturally and without regard to case", () => {
-  assert.deepEqual(["A10", "b1", "a2"].sort(compareCodes), ["a2", "A10", "b1"]);
+  assert.deepEqual(sortByKey(["A10", "b1", "a2"], getCodeSortKey), ["a2", "A10", "b1"]);
 });
 
 test("treats codes that differ in case or outer spaces as the same", () => {

@@ -1,8 +1,8 @@
-import { compareCodes } from "./asset-codes.js";
+import { getCodeSortKey } from "./asset-codes.js";
 import { getDistanceM } from "./geo.js";
 import { isOverdue } from "./overdue.js";
 import { toSearchText } from "./search-text.js";
-import { compareTimestamps } from "./time.js";
+import { sortByKey } from "./sort-by-key.js";
 
 const STATUS_PREDICATES = {
   active: (asset) => asset.status === "active",
@@ -58,15 +58,9 @@ export function searchAssets(assets, query) {
   return exactMatches.concat(codeMatches, otherMatches);
 }
 
-function compareAssetCodes(first, second) {
-  return compareCodes(first.code, second.code);
-}
-
-function compareLastChecks(first, second) {
-  return (
-    compareTimestamps(first.lastCheckAt ?? "", second.lastCheckAt ?? "") ||
-    compareAssetCodes(first, second)
-  );
+// The space sorts before every timestamp, so an asset that was never checked comes first.
+function getLastCheckSortKey({ lastCheckAt, code }) {
+  return (lastCheckAt ?? " ") + getCodeSortKey(code);
 }
 
 /**
@@ -79,14 +73,10 @@ function compareLastChecks(first, second) {
  */
 export function sortAssets(assets, order, position) {
   if (order === "nearest" && position) {
-    return assets
-      .map((asset) => ({ asset, distanceM: getDistanceM(position, asset) }))
-      .sort((first, second) => first.distanceM - second.distanceM)
-      .map(({ asset }) => asset);
+    return sortByKey(assets, (asset) => getDistanceM(position, asset));
   }
-  const sortedAssets = [...assets].sort(
-    order === "lastCheck" ? compareLastChecks : compareAssetCodes,
-  );
+  if (order === "lastCheck") return sortByKey(assets, getLastCheckSortKey);
+  const sortedAssets = sortByKey(assets, (asset) => getCodeSortKey(asset.code));
   return order === "codeReversed" ? sortedAssets.reverse() : sortedAssets;
 }
 

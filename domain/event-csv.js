@@ -1,12 +1,7 @@
-import moment from "moment";
-
 import { getEffectiveTime } from "./checks.js";
 import { formatCsvRows } from "./csv.js";
+import { formatWithOffset } from "./dates.js";
 import { getEventDistanceM, hasGpsFix } from "./position.js";
-
-function formatWithOffset(timestamp) {
-  return timestamp && moment(Date.parse(timestamp)).format("YYYY-MM-DDTHH:mm:ssZ");
-}
 
 function formatBoolean(value) {
   return value ? "yes" : "no";
@@ -41,8 +36,8 @@ export const FULL_COLUMNS = {
   "photo count": ({ event }) => event.photoIds.length,
   device: ({ event }) => event.deviceId,
   "time on device": ({ event }) => formatWithOffset(event.occurredAt),
-  "time received": ({ event }) => formatWithOffset(event.receivedAt),
-  edited: ({ event }) => formatWithOffset(event.editedAt),
+  "time received": ({ event }) => event.receivedAt && formatWithOffset(event.receivedAt),
+  edited: ({ event }) => event.editedAt && formatWithOffset(event.editedAt),
   voided: ({ event }) => formatBoolean(event.voided),
   "void reason": ({ event }) => event.voidReason,
   "record id": ({ event }) => event.id,

@@ -5,6 +5,7 @@ import { listEventsByDay } from "./event-queries.js";
 import { mergeSpellings } from "./names.js";
 import { getDueTimeMs } from "./overdue.js";
 import { splitIntoPeriods } from "./report-periods.js";
+import { sortByKey } from "./sort-by-key.js";
 import { addEventToTotals, createTotals } from "./totals.js";
 
 const UNNAMED_BAIT = "Type not recorded";
@@ -22,11 +23,13 @@ export function selectReportEvents({ events, assets }, filters) {
   const { assetType, userId } = filters;
   const eventsByDay = listEventsByDay(events, filters);
   if (!assetType && !userId) return eventsByDay;
+
+  const typedAssets = assets.list().filter((asset) => asset.type === assetType);
+  const assetIds = new Set(typedAssets.map((asset) => asset.id));
   return eventsByDay.map((dayEvents) =>
     dayEvents.filter(
       (event) =>
-        (!userId || event.userId === userId) &&
-        (!assetType || assets.get(event.assetId)?.type === assetType),
+        (!userId || event.userId === userId) && (!assetType || assetIds.has(event.assetId)),
     ),
   );
 }
@@ -42,13 +45,13 @@ function sumField(rows, field) {
 /** Computes the totals of a report in one pass over the events that match `filters`. */
 export function buildReport(records, filters) {
   const { unit: periodUnit, periods } = splitIntoPeriods(filters);
-  const totalsByUserId = new Map();
+  const totalsByUserId = {};
   const [catchesBySpecies, rebaitsByBait, gramsByBait] = [new Map(), new Map(), new Map()];
 
   function addEvent(event) {
     if (event.voided) return;
-    if (!totalsByUserId.has(event.userId)) totalsByUserId.set(event.userId, createTotals());
-    addEventToTotals(totalsByUserId.get(event.userId), event);
+    const totals = (totalsByUserId[event.userId] ??= createTotals());
+    addEventToTotals(totals, event);
 
     if (event.rebaited) addToMap(rebaitsByBait, event.baitType ?? UNNAMED_BAIT, 1);
     if (event.baitUsedG) addToMap(gramsByBait, event.baitType ?? UNNAMED_BAIT, event.baitUsedG);
@@ -61,7 +64,7 @@ export function buildReport(records, filters) {
 
   for (const dayEvents of selectReportEvents(records, filters)) dayEvents.forEach(addEvent);
 
-  const members = [...totalsByUserId]
+  const members = Object.entries(totalsByUserId)
     .map(([userId, totals]) => ({ userId, ...totals }))
     .sort((first, second) => second.checkCount - first.checkCount);
   return {
@@ -79,10 +82,8 @@ export function buildReport(records, filters) {
 
 /** Returns the assets that are overdue now, most overdue first. */
 export function listOverdueAssets(assets, { assetType, nowMs }) {
-  return filterAssets(assets.list(), { type: assetType, status: "overdue", nowMs })
-    .map((asset) => ({ asset, dueTimeMs: getDueTimeMs(asset) }))
-    .sort((first, second) => first.dueTimeMs - second.dueTimeMs)
-    .map(({ asset }) => asset);
+  const overdueAssets = filterAssets(assets.list(), { type: assetType, status: "overdue", nowMs });
+  return sortByKey(overdueAssets, getDueTimeMs);
 }
 
 /** Returns the assets with a check among `events`, and the active ones that existed and have none. */

@@ -5,7 +5,8 @@ import { selectReportEvents } from "../../domain/report.js";
 import { ignoreApiError } from "../sync/api-error.js";
 import { createCsvFile, createExportFile } from "./export-files.js";
 
-const ROWS_PER_STEP = 500;
+// The time of a step is proportional to its cells, so the full export takes fewer rows at once.
+const CELLS_PER_STEP = 4000;
 
 function getFileTitle(project, kind, { startDate, endDate }) {
   return `${project.name} ${kind} ${startDate} to ${endDate}`;
@@ -18,14 +19,15 @@ function waitForNextTask() {
 /** Builds the CSV of a report, oldest event first, in short steps so that the screen stays responsive. */
 export async function buildEventCsv({ project, filters, isFull, onProgress }) {
   const columns = isFull ? FULL_COLUMNS : STANDARD_COLUMNS;
+  const columnNames = Object.keys(columns);
   const eventsByDay = selectReportEvents(project, filters);
-  const parts = [formatCsvHeader(Object.keys(columns))];
+  const parts = [formatCsvHeader(columnNames)];
   let batch = [];
 
   for (const [dayIndex, dayEvents] of eventsByDay.entries()) {
     for (const event of sortEventsNewestFirst(dayEvents).reverse()) {
       if (isFull || !event.voided) batch.push(event);
-      if (batch.length < ROWS_PER_STEP) continue;
+      if (batch.length * columnNames.length < CELLS_PER_STEP) continue;
       parts.push(formatEventRows(project, batch, columns));
       batch = [];
       onProgress(dayIndex / eventsByDay.length);
