@@ -6,6 +6,9 @@ import { FIELD_ZOOM, fitCamera, getWorldSize, MAX_ZOOM, TILE_SIZE } from "./came
 /** Assets closer than this many dp share a cluster. */
 export const CLUSTER_RADIUS = 44;
 
+// At close zoom, Hermes searches the tree's leaves faster when they are below the default size.
+const TREE_NODE_SIZE = 32;
+
 function toBoundingBox({ minX, minY, maxX, maxY }) {
   // Clamped, because Supercluster would wrap a box that crosses an edge to the other side.
   const southWest = toCoordinates({ x: Math.max(0, minX), y: maxY });
@@ -19,6 +22,7 @@ function createLevel(features, zoom) {
     maxZoom: zoom,
     radius: CLUSTER_RADIUS,
     extent: TILE_SIZE,
+    nodeSize: TREE_NODE_SIZE,
   }).load(features);
   const groupsById = new Map();
 
@@ -64,10 +68,20 @@ export function createClusterIndex(assets) {
     isValidFor(otherAssets) {
       if (otherAssets.length !== assets.length) return false;
       assetsById ??= new Map(assets.map((asset) => [asset.id, asset]));
-      return otherAssets.every(
-        ({ id, lat, lng }) => assetsById.get(id)?.lat === lat && assetsById.get(id).lng === lng,
-      );
+      return otherAssets.every(({ id, lat, lng }) => {
+        const asset = assetsById.get(id);
+        return asset?.lat === lat && asset.lng === lng;
+      });
     },
+  };
+}
+
+/** Returns `getIndex(assets)`, which creates an index only when an asset is added, removed or moved. */
+export function createIndexCache() {
+  let index = null;
+  return function getIndex(assets) {
+    if (!index?.isValidFor(assets)) index = createClusterIndex(assets);
+    return index;
   };
 }
 

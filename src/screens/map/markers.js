@@ -1,3 +1,4 @@
+import { isOverdue } from "../../../domain/overdue.js";
 import { getViewportBounds, OVERSCAN, toScreenPoint } from "./camera.js";
 
 export const PIN_SIZE = { width: 36, height: 46 };
@@ -54,6 +55,11 @@ function assignLabels(markers) {
     marker.hasLabel = !boxes.some((other) => doBoxesOverlap(box, other));
     if (marker.hasLabel) boxes.push(box);
   }
+}
+
+/** Returns the `overdueIds` option of `listMarkers`. */
+export function collectOverdueIds(assets, nowMs) {
+  return new Set(assets.filter((asset) => isOverdue(asset, nowMs)).map((asset) => asset.id));
 }
 
 /**
