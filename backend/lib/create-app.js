@@ -13,7 +13,7 @@ const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 // On pulled rows, level 3 takes half the time of the default level, for 8% more bytes. Each output
 // chunk is a round trip to the thread pool.
-const GZIP_OPTIONS = { level: 3, chunkSize: 128 * 1024 };
+export const GZIP_OPTIONS = { level: 3, chunkSize: 128 * 1024 };
 
 async function prepareRequest(request, reply) {
   reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
