@@ -10,12 +10,12 @@ const MAX_CALLS_BEFORE_FAULT = 25;
 
 /** Delivers the next few requests of the device's cycle, starting a cycle if none is running. */
 export async function deliverRequests({ random, device, incrementCount }) {
-  const { requestQueue } = device;
+  const { requestQueue, killCount } = device;
   if (!requestQueue.hasRequests()) device.syncNow();
 
   for (let count = random.getInteger(1, 10); count > 0; count -= 1) {
     await device.waitUntilIdle();
-    if (!requestQueue.hasRequests()) return;
+    if (device.killCount > killCount || !requestQueue.hasRequests()) return;
     const faultName = random.getBoolean(NETWORK_FAULT_PROBABILITY)
       ? random.pickItem(Object.keys(NETWORK_FAULTS))
       : undefined;

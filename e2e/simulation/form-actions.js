@@ -63,11 +63,14 @@ const FORMS = {
   },
 };
 
-async function takePhoto({ random, device }, key) {
-  const { drafts } = device.workspace;
-  const [r, g, b] = [0, 1, 2].map(() => random.getInteger(0, 255));
-  device.phone.camera.selectPhotos([{ bytes: await createJpeg({ color: { r, g, b } }) }]);
-  await drafts.addPhotos(key, { source: "camera", limit: 1 });
+async function attachPhotos({ random, device }, key, photoCount) {
+  const photos = [];
+  for (let index = 0; index < photoCount; index += 1) {
+    const [r, g, b] = [0, 1, 2].map(() => random.getInteger(0, 255));
+    photos.push({ bytes: await createJpeg({ color: { r, g, b } }) });
+  }
+  device.phone.camera.selectPhotos(photos);
+  await device.workspace.drafts.addPhotos(key, { source: "library", limit: photoCount });
 }
 
 async function submitForm({ ledger, device }, key) {
@@ -99,7 +102,7 @@ export async function fillForm(context) {
   const notes = ledger.createUniqueText();
   await drafts.setValues(key, { ...values, projectId: project.id, notes });
   const photoCount = FORMS[key].hasPhotos ? random.pickItem([0, 0, 1, 2]) : 0;
-  for (let index = 0; index < photoCount; index += 1) await takePhoto(context, key);
+  if (photoCount > 0) await attachPhotos(context, key, photoCount);
   return key;
 }
 

@@ -14,6 +14,12 @@ export async function startSimulatedDevice({ name, apiUrl, createId }) {
   let isKilled = false;
   let scheduledKill = null;
 
+  // The scheduler sets no timer in the background, so only the seed's steps start a cycle.
+  phone.appState.subscribe = (listener) => {
+    listener(false);
+    return () => {};
+  };
+
   function isProcessingPhotos() {
     const drafts = Object.values(device.workspace?.drafts.getState().drafts ?? {});
     return drafts.some(({ photos }) => photos.some(({ status }) => status === "processing"));

@@ -65,12 +65,13 @@ export function createFakePhone({ apiUrl, platform = "android", createId = rando
       currentProcess = ownProcess;
 
       async function enterCall() {
+        ownProcess.remainingCallCount -= 1;
+        if (ownProcess.remainingCallCount < 0) {
+          ownProcess.onKilled();
+          await new Promise(() => {});
+        }
         phone.callCount += 1;
         if (phone.callCount === disk.fullAtCallCount) disk.isFull = true;
-        ownProcess.remainingCallCount -= 1;
-        if (ownProcess.remainingCallCount >= 0) return;
-        ownProcess.onKilled();
-        await new Promise(() => {});
       }
 
       return {
