@@ -6,7 +6,11 @@ import { FIELD_ZOOM, fitCamera, getWorldSize, MAX_ZOOM, TILE_SIZE } from "./came
 /** Assets closer than this many dp share a cluster. */
 export const CLUSTER_RADIUS = 44;
 
-// At close zoom, Hermes searches the tree's leaves faster when they are below the default size.
+// From FIELD_ZOOM on, only the square blocks of this many dp that the viewport touches are
+// clustered. Further out, clusters run along whole lines, and would regroup during a pan.
+const BLOCK_SIZE = 1024;
+
+// On Hermes, leaves below the default size make the zoom levels with many small clusters faster.
 const TREE_NODE_SIZE = 32;
 
 function toBoundingBox({ minX, minY, maxX, maxY }) {
@@ -16,14 +20,33 @@ function toBoundingBox({ minX, minY, maxX, maxY }) {
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 }
 
-function createLevel(features, zoom) {
+function toFeature({ id, lat, lng }) {
+  const geometry = { type: "Point", coordinates: [lng, lat] };
+  return { type: "Feature", id, properties: {}, geometry };
+}
+
+function expandToBlocks({ minX, minY, maxX, maxY }, zoom) {
+  const blockSize = BLOCK_SIZE / getWorldSize(zoom);
+  return {
+    minX: Math.floor(minX / blockSize) * blockSize,
+    minY: Math.floor(minY / blockSize) * blockSize,
+    maxX: Math.ceil(maxX / blockSize) * blockSize,
+    maxY: Math.ceil(maxY / blockSize) * blockSize,
+  };
+}
+
+function isInBounds({ x, y }, { minX, minY, maxX, maxY }) {
+  return x >= minX && x <= maxX && y >= minY && y <= maxY;
+}
+
+function createLevel(assets, zoom) {
   const supercluster = new Supercluster({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS,
     extent: TILE_SIZE,
     nodeSize: TREE_NODE_SIZE,
-  }).load(features);
+  }).load(assets.map(toFeature));
   const groupsById = new Map();
 
   function getGroup({ id, properties, geometry }) {
@@ -47,21 +70,24 @@ function createLevel(features, zoom) {
  * pins wait for one level. The index knows only ids and positions, so a check does not outdate it.
  */
 export function createClusterIndex(assets) {
-  const features = assets.map(({ id, lat, lng }) => ({
-    type: "Feature",
-    id,
-    properties: {},
-    geometry: { type: "Point", coordinates: [lng, lat] },
-  }));
-  const levelsByZoom = new Map();
+  const levelsByKey = new Map();
+  let points = null;
   let assetsById = null;
+
+  function listAssetsIn(area) {
+    points ??= assets.map(toWorldPoint);
+    return assets.filter((asset, index) => isInBounds(points[index], area));
+  }
 
   return {
     /** Returns `{ point, assetIds }` for each pin and cluster in `bounds` at an integer `zoom`. */
     listGroups(bounds, zoom) {
-      if (features.length === 0) return [];
-      if (!levelsByZoom.has(zoom)) levelsByZoom.set(zoom, createLevel(features, zoom));
-      return levelsByZoom.get(zoom).listGroups(bounds);
+      const area = zoom >= FIELD_ZOOM ? expandToBlocks(bounds, zoom) : null;
+      const key = JSON.stringify([zoom, area]);
+      if (!levelsByKey.has(key)) {
+        levelsByKey.set(key, createLevel(area ? listAssetsIn(area) : assets, zoom));
+      }
+      return levelsByKey.get(key).listGroups(bounds);
     },
 
     /** Returns whether `otherAssets` are the same assets at the same positions, in any order. */

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { createSeededRandom } from "../../../dev/demo/seeded-random.js";
 import { toWorldPoint } from "../../../domain/mercator.js";
 import { buildAsset, buildRecords } from "../../../test-support/builders.js";
-import { MAX_ZOOM } from "./camera.js";
+import { FIELD_ZOOM, MAX_ZOOM } from "./camera.js";
 import { createClusterIndex } from "./cluster-index.js";
 import { listMarkers } from "./markers.js";
 
@@ -42,6 +42,26 @@ test("a cluster has its asset count and overdue count", () => {
   const [cluster] = createMarkerLister(assets, new Set([assets[0].id]))(10);
   assert.deepEqual([cluster.assetIds.length, cluster.overdueCount], [3, 1]);
 });
+
+test("shows each asset once during a long pan at close zoom", () => {
+  const assets = Array.from({ length: 50 }, (_, index) =>
+    buildAsset({ lat: CENTER.lat + index / 1000, lng: CENTER.lng + index / 1000 }),
+  );
+  const listAtZoom = createMarkerLister(assets);
+
+  for (const asset of assets) {
+    assert.equal(
+      listAtZoom(FIELD_ZOOM, asset).filter((marker) => marker.asset === asset).length,
+      1,
+    );
+  }
+});
+
+for (const zoom of [10, FIELD_ZOOM]) {
+  test(`has no markers without assets at zoom ${zoom}`, () => {
+    assert.deepEqual(createMarkerLister([])(zoom), []);
+  });
+}
 
 test("shows codes only at close zoom", () => {
   const listAtZoom = createMarkerLister([buildAsset()]);
