@@ -41,13 +41,13 @@ export async function registerSyncRoutes(app, { repositories, clock, pageLimits 
   });
 
   app.get("/sync/pull", async (request, reply) => {
-    const json = await pullProjects({
+    const body = await pullProjects({
       ...parseInput(pullQuerySchema, request.query),
       repositories,
       pageLimits,
       serverTime: getServerTime(),
       userId: request.session.user.id,
     });
-    return reply.type("application/json").send(json);
+    return reply.type("application/json; charset=utf-8").send(body);
   });
 }

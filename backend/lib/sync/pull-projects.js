@@ -16,17 +16,27 @@ function getVisibility(role) {
   };
 }
 
-/** Serializes a non-empty `object` with one more `key`, whose value is already JSON text. */
-function stringifyWithJson(object, key, json) {
-  return `${JSON.stringify(object).slice(0, -1)},"${key}":${json}}`;
+// JSON text is passed around as chunks: nested arrays of strings, which are encoded once. Joining
+// them at each level of the response would copy a page of several megabytes each time.
+function encodeChunks(chunks) {
+  return Buffer.concat(chunks.flat(Infinity).map((text) => Buffer.from(text)));
 }
 
-function stringifyChanges(rows) {
+function separateWithCommas(items) {
+  return items.map((item, index) => (index === 0 ? item : [",", item]));
+}
+
+/** Serializes a non-empty `object` with one more `key`, whose value is already serialized. */
+function serializeWithMember(object, key, valueChunks) {
+  return [`${JSON.stringify(object).slice(0, -1)},"${key}":`, valueChunks, "}"];
+}
+
+function serializeChanges(rows) {
   const members = COLLECTIONS.map((collection) => {
     const records = rows.filter((row) => row.collection === collection).map((row) => row.json);
-    return `"${collection}":[${records.join(",")}]`;
+    return [`"${collection}":[`, separateWithCommas(records), "]"];
   });
-  return `{${members.join(",")}}`;
+  return ["{", separateWithCommas(members), "}"];
 }
 
 async function readPage({ snapshot, project, since, maxRows, maxBytes }) {
@@ -40,23 +50,24 @@ async function readPage({ snapshot, project, since, maxRows, maxBytes }) {
 
   const page = { ...project, nextCursor, hasMore };
   if (since === 0) page.totalRowCount = hasMore ? await snapshot.countRows(query) : rows.length;
-  return stringifyWithJson(page, "changes", stringifyChanges(rows));
+  return serializeWithMember(page, "changes", serializeChanges(rows));
 }
 
 /**
- * Resolves to the body of a pull response as JSON text. The repository returns each row already
+ * Resolves to the body of a pull response as UTF-8 JSON. The repository returns each row already
  * serialized, so the rows are joined without being parsed.
  */
 export function pullProjects({ repositories, pageLimits, serverTime, userId, projectId, since }) {
   return repositories.projects.readSnapshot(async (snapshot) => {
     const projects = await snapshot.listProjects({ userId, projectId });
-    if (since === undefined) return JSON.stringify({ serverTime, projects });
+    if (since === undefined) return Buffer.from(JSON.stringify({ serverTime, projects }));
 
     const maxBytes = Math.ceil(pageLimits.maxBytes / projects.length);
     const pages = [];
     for (const project of projects) {
       pages.push(await readPage({ ...pageLimits, maxBytes, snapshot, project, since }));
     }
-    return stringifyWithJson({ serverTime }, "projects", `[${pages.join(",")}]`);
+    const pageList = ["[", separateWithCommas(pages), "]"];
+    return encodeChunks(serializeWithMember({ serverTime }, "projects", pageList));
   });
 }
