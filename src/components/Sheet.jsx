@@ -17,15 +17,19 @@ export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <FullScreenModal onClose={onClose}>
-      <Pressable accessible={false} onPress={onClose} style={styles.scrim} />
+      <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.container,
+          {
+            paddingTop: insets.top + spacing.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
-        <View
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-          onAccessibilityEscape={onClose}
-        >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Text variant="title" role="heading" numberOfLines={3} style={commonStyles.fill}>
               {title}

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import { renderOfflineAsset } from "../../../test-support/app/render-app.jsx";
 import {
@@ -95,6 +96,18 @@ test("warns about low storage before the camera opens", async () => {
 
   await expectText("This phone is almost full");
   expect(phone.camera.openCount).toBe(0);
+});
+
+test("the low storage warning opens the camera from outside a modal", async () => {
+  const { phone } = await renderOfflineAsset();
+  phone.disk.freeBytes = 50_000_000;
+  await pressControls("Log check", "Camera");
+  await findControl(/Take photo anyway/);
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
+
+  await pressControls(/Take photo anyway/);
+
+  expect(await findControl("Preview photo 1")).toBeOnTheScreen();
 });
 
 test("shows a counter when the notes approach their limit", async () => {

@@ -45,7 +45,12 @@ export function PhotoViewer({ photos, index, onPhotoIdChange, actions, children 
     <FullScreenModal onClose={() => onPhotoIdChange(null)}>
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, { paddingBottom: insets.bottom }]}>
+      <GestureHandlerRootView
+        style={[
+          styles.viewer,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         <Header
           isDark
           title={`${index + 1} of ${photos.length}`}

@@ -7,7 +7,6 @@ import { Banner, ErrorBanner } from "../../components/Banner.jsx";
 import { Field } from "../../components/Field.jsx";
 import { commonStyles } from "../../components/theme.js";
 import { useServices } from "../../stores/hooks.js";
-import { ConfirmSheet } from "../shared/ConfirmSheet.jsx";
 import { formatBytes } from "../shared/format.js";
 import { DraftPhotos } from "./DraftPhotos.jsx";
 import { PhotoThumbnail } from "./PhotoThumbnail.jsx";
@@ -38,6 +37,15 @@ export function PhotosField({ form, savedPhotos, maxCount }) {
 
   return (
     <Field label={`Photos • ${photoCount} of ${maxCount}`} error={form.fieldErrors.photoIds}>
+      {/* Not a ConfirmSheet: see FullScreenModal on opening the camera from a modal. */}
+      {capture.lowFreeBytes !== null && (
+        <Banner
+          title="This phone is almost full"
+          message={`Only ${formatBytes(capture.lowFreeBytes)} is free. If it fills up, new photos and records can't be saved.`}
+          actionLabel="Take photo anyway"
+          onAction={() => capture.openPicker("camera")}
+        />
+      )}
       <View style={commonStyles.wrappingRow}>
         <PhotoActionTile
           size={TILE_SIZE}
@@ -93,16 +101,6 @@ export function PhotosField({ form, savedPhotos, maxCount }) {
       />
       {photoToRemove && (
         <RemovePhotoSheet photo={photoToRemove} onClose={() => setPhotoToRemove(null)} />
-      )}
-      {capture.lowFreeBytes !== null && (
-        <ConfirmSheet
-          title="This phone is almost full"
-          message={`Only ${formatBytes(capture.lowFreeBytes)} is free. If it fills up, new photos and records can't be saved.`}
-          confirmLabel="Take photo anyway"
-          isDestructive={false}
-          onConfirm={() => capture.openPicker("camera")}
-          onClose={capture.dismissLowStorage}
-        />
       )}
     </Field>
   );

@@ -22,6 +22,7 @@ export function usePhotoCapture({ path, limit }) {
   const picking = useSubmit(async (source, { checksStorage = false } = {}) => {
     const freeBytes = checksStorage ? await services.files.getFreeBytes() : Infinity;
     if (freeBytes < LOW_STORAGE_BYTES) return setLowFreeBytes(freeBytes);
+    setLowFreeBytes(null);
     await drafts.addPhotos(path, { source, limit }).finally(reloadPermissions);
   });
 
@@ -29,7 +30,6 @@ export function usePhotoCapture({ path, limit }) {
     deniedSources: ["camera", "library"].filter((source) => permissions[source] === "denied"),
     errorMessage: picking.errorMessage,
     lowFreeBytes,
-    dismissLowStorage: () => setLowFreeBytes(null),
     openPicker: picking.submit,
   };
 }
