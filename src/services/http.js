@@ -7,6 +7,12 @@ export const http = {
   // Expo's global fetch rejects a { uri } form part. XMLHttpRequest reads the file natively.
   adapter: "xhr",
 
+  /**
+   * Returns the body that sends `text` with `Content-Encoding: gzip`. React Native compresses a text
+   * body that has this header. On Android it removes the header from a binary body.
+   */
+  createGzipBody: (text) => text,
+
   /** Builds a multipart body: `fields` in order, then the JPEG at `path` as `file`. */
   async createPhotoForm({ fields, path }) {
     const file = new File(getDocumentUri(path));

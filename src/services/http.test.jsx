@@ -2,7 +2,6 @@
 
 import { setImmediate as flushPromises } from "node:timers/promises";
 
-import { gzipSync, strToU8 } from "fflate";
 import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import NativeFormData from "react-native/Libraries/Network/FormData";
 import NativeXMLHttpRequest from "react-native/Libraries/Network/XMLHttpRequest";
@@ -57,14 +56,16 @@ test("refuses to build a form for a missing photo file", async () => {
   );
 });
 
-test("sends a gzip body byte for byte", async () => {
-  const body = gzipSync(strToU8(JSON.stringify({ items: [] })));
+test("passes a gzip body as text, which the native module compresses", async () => {
+  const json = JSON.stringify({ items: [{ notes: "Kākā" }] });
   const headers = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
 
-  client.post("/sync/push", body, { headers });
+  client.post("/sync/push", http.createGzipBody(json), { headers });
 
-  const { data } = await getNativeRequest();
-  expect(data.base64).toBe(Buffer.from(body).toString("base64"));
+  expect(await getNativeRequest()).toMatchObject({
+    headers: { "content-encoding": "gzip" },
+    data: { string: json },
+  });
 });
 
 test("receives a binary response byte for byte", async () => {
