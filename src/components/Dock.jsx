@@ -8,11 +8,12 @@ import { colors, commonStyles, spacing } from "./theme.js";
  *
  * @param {object} props
  * @param {number} props.bottomInset Safe area below the buttons. The keyboard covers it.
+ * @param {number} props.tabBarHeight Height of the tab bar below the dock. The keyboard covers it.
  * @param {(height: number) => void} props.onHeightChange
  */
-export function Dock({ bottomInset, onHeightChange, children }) {
+export function Dock({ bottomInset, tabBarHeight, onHeightChange, children }) {
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset }}>
+    <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
       <View
         onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
         style={[styles.dock, { paddingBottom: bottomInset }]}

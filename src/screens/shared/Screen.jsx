@@ -69,7 +69,7 @@ export function Screen({
         <View style={commonStyles.fill}>{children}</View>
       )}
       {dock && (
-        <Dock bottomInset={bottomInset} onHeightChange={setDockHeight}>
+        <Dock bottomInset={bottomInset} tabBarHeight={tabBarHeight} onHeightChange={setDockHeight}>
           {dock}
         </Dock>
       )}
