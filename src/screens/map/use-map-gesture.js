@@ -1,11 +1,22 @@
 import { Gesture } from "react-native-gesture-handler";
-import { cancelAnimation, Easing, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { panCamera, zoomCamera } from "./camera.js";
 
+const INERTIA_ANIMATION = {
+  duration: 600,
+  easing: Easing.out(Easing.cubic),
+  // With the phone's reduced motion setting, the map would jump to the end of the movement.
+  reduceMotion: ReduceMotion.Never,
+};
 // A cubic ease-out starts at three times its mean speed, so this distance continues the finger's.
-const INERTIA_ANIMATION = { duration: 600, easing: Easing.out(Easing.cubic) };
 const INERTIA_SECONDS = INERTIA_ANIMATION.duration / 3000;
 
 // Below Android's 8 dp scroll threshold, so that a map inside a scroll view receives the drag.
