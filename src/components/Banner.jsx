@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "./Text.jsx";
 import { commonStyles, radius, sizes, spacing, tones } from "./theme.js";
 import { Touchable } from "./Touchable.jsx";
+import { useAnnouncement } from "./use-announcement.js";
 
 /** A tinted notice. With `actionLabel` and `onAction`, the whole banner is the button. */
 export function Banner({
@@ -52,6 +53,7 @@ export function Banner({
 
 /** Shows the message of a failed action, or nothing for null. */
 export function ErrorBanner({ message }) {
+  useAnnouncement(message);
   return message ? <Banner tone="red" message={message} /> : null;
 }
 

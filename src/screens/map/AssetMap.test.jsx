@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import Supercluster from "supercluster";
 
 import { tapMap } from "../../../test-support/app/gestures.js";
@@ -23,6 +23,12 @@ async function renderMap(assetFields) {
 test("tapping a pin opens Asset detail", async () => {
   await renderMap([{ label: "Big rimu" }]);
   await tapMap(0, -20);
+  await expectText("Big rimu");
+});
+
+test("VoiceOver's double tap on a pin opens Asset detail", async () => {
+  await renderMap([{ label: "Big rimu" }]);
+  fireEvent(await findControl(/Trap pin/), "accessibilityTap");
   await expectText("Big rimu");
 });
 

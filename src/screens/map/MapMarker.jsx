@@ -39,6 +39,8 @@ export function MapMarker({ marker, nowMs, isDimmed = false, onPress }) {
       }
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onPress}
+      // On iOS a double tap sends this event, and not the "activate" action.
+      onAccessibilityTap={onPress}
       style={[corner, { position: "absolute", opacity: isDimmed ? DIMMED_OPACITY : 1 }]}
     >
       {asset ? (
