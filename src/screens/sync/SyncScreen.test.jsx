@@ -88,3 +88,20 @@ test("after a 401, Sign-in says how much work is waiting", async () => {
 
   await expectText(/^Waiting on this phone: 1 event, 1 photo/);
 });
+
+test("the export of a refused asset includes the check that waits behind it", async () => {
+  const { team, worker, phone } = await renderOfflineAsset();
+  await worker.logEvent(await worker.addAsset({ code: "RR-2" }));
+  team.faults.enable("itemRejection", {
+    matchItem: (item) => item.entity === "asset",
+    outcome: { result: "conflict", reason: "invalid" },
+  });
+  await worker.goOnline();
+
+  await pressControls(/^Sync status/, "Export CSV");
+
+  expect(parseCsv(phone.outputs.sharedFiles[0].text)).toMatchObject([
+    { record: "asset" },
+    { record: "event" },
+  ]);
+});

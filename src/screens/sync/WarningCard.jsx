@@ -17,6 +17,7 @@ import { describeWarning } from "./warning-text.js";
 /** One sync warning: what it concerns, and what the user can do. */
 export function WarningCard({ warning }) {
   const { title, message } = describeWarning(warning);
+  const { entries = [], heldEntries = [] } = warning;
   const actions = listWarningActions(useWorkspace(), warning);
   const [actionToConfirm, setActionToConfirm] = useState(null);
   const submission = useSubmit((action) =>
@@ -29,7 +30,7 @@ export function WarningCard({ warning }) {
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption">{message}</Text>
       </View>
-      <UnsentPhotos photos={warning.photos ?? listUnsentPhotos(warning.entries ?? [])} />
+      <UnsentPhotos photos={warning.photos ?? listUnsentPhotos([...entries, ...heldEntries])} />
       <View style={commonStyles.wrappingRow}>
         {actions.map((action) => (
           <Chip

@@ -7,9 +7,9 @@ import { openPath } from "../shared/navigation.js";
 
 const LINKED_ENTITIES = ["asset", "event", "assignment"];
 
-function listEntryActions(workspace, { entries }) {
+function listEntryActions(workspace, { entries, heldEntries }) {
   return [
-    { label: "Export CSV", run: () => shareQueueExport(workspace, entries) },
+    { label: "Export CSV", run: () => shareQueueExport(workspace, [...entries, ...heldEntries]) },
     { label: "Retry", run: () => retryEntries(workspace, entries) },
     {
       label: "Discard",

@@ -85,5 +85,7 @@ const DESCRIBERS = {
 
 /** Returns the `{ title, message }` of a result of `listSyncWarnings`. */
 export function describeWarning(warning) {
-  return DESCRIBERS[warning.code](warning);
+  const { title, message } = DESCRIBERS[warning.code](warning);
+  const heldText = formatNameList(warning.heldEntries ?? [], describeEntry);
+  return { title, message: heldText ? `${message} Also waiting for it: ${heldText}.` : message };
 }
