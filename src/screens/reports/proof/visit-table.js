@@ -21,7 +21,8 @@ function buildThumbnail(base64) {
 
 function buildRow({ project, thumbnailsById }, event) {
   const asset = project.assets.get(event.assetId);
-  const time = getEffectiveTime(event);
+  // moment takes a number many times faster than it parses a timestamp.
+  const time = Date.parse(getEffectiveTime(event));
   return buildHtml`<tr>
     <td>${formatFullDate(time)}<div class="muted">${formatTime(time)}</div></td>
     <td><b>${asset?.code ?? "–"}</b></td>
