@@ -1,7 +1,10 @@
+import { gzipSync, strToU8 } from "fflate";
+
 /** Creates the HTTP service for a browser, whose form parts are Blobs and not file URIs. */
 export function createHttp({ files }) {
   return {
     adapter: "xhr",
+    createGzipBody: (text) => gzipSync(strToU8(text)),
 
     async createPhotoForm({ fields, path }) {
       const form = new FormData();

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { gzipSync } from "node:zlib";
 
 import { LIMITS } from "../../domain/limits.js";
 import { createApiClient } from "../../src/sync/api-client.js";
@@ -15,7 +16,10 @@ export async function openApiSession({ apiUrl, account, installationId = randomU
     return form;
   }
 
-  const services = { config: { apiUrl }, http: { adapter: "fetch", createPhotoForm } };
+  const services = {
+    config: { apiUrl },
+    http: { adapter: "fetch", createGzipBody: gzipSync, createPhotoForm },
+  };
   const anonymousApi = createApiClient({ services });
   const { token, user } = await anonymousApi.signUp(account).catch((error) => {
     if (error.code !== "duplicate_email") throw error;

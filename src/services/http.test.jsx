@@ -13,6 +13,7 @@ import { http } from "./http.js";
 globalThis.FormData = NativeFormData;
 globalThis.XMLHttpRequest = NativeXMLHttpRequest;
 const client = require("axios").create({ baseURL: "https://api.test", adapter: http.adapter });
+const { createApiClient } = require("../sync/api-client.js");
 
 /** Returns the last request that reached the native module, whose signature differs by platform. */
 async function getNativeRequest() {
@@ -56,15 +57,15 @@ test("refuses to build a form for a missing photo file", async () => {
   );
 });
 
-test("passes a gzip body as text, which the native module compresses", async () => {
-  const json = JSON.stringify({ items: [{ notes: "Kākā" }] });
-  const headers = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
+test("passes a push as text, which the native module compresses", async () => {
+  const api = createApiClient({ services: { config: { apiUrl: "https://api.test" }, http } });
+  const items = [{ notes: "Kākā" }];
 
-  client.post("/sync/push", http.createGzipBody(json), { headers });
+  api.pushWrites(items);
 
   expect(await getNativeRequest()).toMatchObject({
     headers: { "content-encoding": "gzip" },
-    data: { string: json },
+    data: { string: JSON.stringify({ items }) },
   });
 });
 

@@ -1,5 +1,3 @@
-import { gzipSync, strToU8 } from "fflate";
-
 import { createHttpClient } from "./http-client.js";
 
 const PHOTO_TIMEOUT_MS = 180_000;
@@ -38,7 +36,8 @@ export function createApiClient(options) {
 
     /** Also resolves for status 403, which carries results when every item lacks permission. */
     pushWrites(items) {
-      return http.post("/sync/push", gzipSync(strToU8(JSON.stringify({ items }))), {
+      const body = options.services.http.createGzipBody(JSON.stringify({ items }));
+      return http.post("/sync/push", body, {
         headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" },
         isExpected: ({ data }) =>
           items.every((item, index) => data?.results?.[index]?.id === item.id),

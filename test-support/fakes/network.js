@@ -1,3 +1,5 @@
+import { gzipSync } from "node:zlib";
+
 import axios from "axios/dist/node/axios.cjs";
 
 import { createEmitter } from "./emitter.js";
@@ -43,6 +45,7 @@ export function createFakeNetwork(fileSystem) {
     /** @param {() => Promise<void>} enterCall Awaited before each request. */
     createHttpService(enterCall) {
       return {
+        createGzipBody: gzipSync,
         createPhotoForm,
         async adapter(config) {
           await enterCall();
