@@ -52,9 +52,10 @@ export function AssignmentSummary({ assignment, progress, nowMs }) {
   const { user } = useWorkspace();
   const project = useProject();
   const { state } = progress;
+  const { assets, events } = project;
   const completedAt = useMemo(
-    () => state === "done" && getCompletionTime(assignment, project),
-    [state, assignment, project],
+    () => state === "done" && getCompletionTime(assignment, { assets, events }),
+    [state, assignment, assets, events],
   );
 
   return (

@@ -14,6 +14,7 @@ import { CollapsibleText } from "../../components/CollapsibleText.jsx";
 import { EmptyState } from "../../components/EmptyState.jsx";
 import { Text } from "../../components/Text.jsx";
 import { commonStyles } from "../../components/theme.js";
+import { useAnnouncement } from "../../components/use-announcement.js";
 import { useNowMs, useProject } from "../../stores/hooks.js";
 import { DayTally } from "../activity/DayTally.jsx";
 import { getCheckStatus } from "../assets/check-status.js";
@@ -41,11 +42,12 @@ const ORDER_OPTIONS = toOptions({
 function CurrentAssetCard({ asset, nowMs }) {
   const project = useProject();
   const status = getCheckStatus(asset, nowMs);
+  useAnnouncement(asset.code);
   return (
     <Card>
       <View style={commonStyles.row}>
         <AssetIcon asset={asset} isOverdue={status.isOverdue} />
-        <Text variant="display" role="heading" aria-live="polite" style={commonStyles.fill}>
+        <Text variant="display" role="heading" style={commonStyles.fill}>
           {asset.code}
         </Text>
       </View>

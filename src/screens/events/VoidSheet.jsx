@@ -32,11 +32,11 @@ export function VoidSheet({ event, onClose }) {
       onClose={onClose}
       footer={<SubmitButton submission={form} label="Void record" variant="danger" />}
     >
+      <TextField label="Reason" {...form.getTextProps("voidReason")} />
+      <ChipGroup options={REASON_OPTIONS} {...form.getChoiceProps("voidReason")} error={null} />
       <Text>
         It stays in the history, struck through, and no longer counts in reports. This is final.
       </Text>
-      <ChipGroup options={REASON_OPTIONS} {...form.getChoiceProps("voidReason")} error={null} />
-      <TextField label="Reason" {...form.getTextProps("voidReason")} />
     </Sheet>
   );
 }
