@@ -63,6 +63,16 @@ test("a pan moves the pins with the finger and renders nothing while the finger 
   });
 });
 
+test("a fling carries the map past the point where the finger lifts", async (t) => {
+  const { page, southPin } = await openMap(t);
+  const tipBefore = await getPinTip(southPin);
+
+  await moveFingers(page, [[EMPTY_POINT, offsetPoint(EMPTY_POINT, 120)]], { isFling: true });
+
+  await waitUntil(async () => (await getPinTip(southPin)).x > tipBefore.x + 120);
+  assertNear((await getPinTip(southPin)).y, tipBefore.y, 1);
+});
+
 test("a pinch zooms about the fingers", async (t) => {
   const { page, southPin, getPinSpacing } = await openMap(t);
   const [tip, spacing] = [await getPinTip(southPin), await getPinSpacing()];
