@@ -45,7 +45,7 @@ export function Banner({
     );
   }
   return (
-    <Touchable label={`${message} ${actionLabel}`} onPress={() => onAction()} style={style}>
+    <Touchable label={`${message} ${actionLabel}`} onPress={onAction} style={style}>
       {content}
     </Touchable>
   );

@@ -44,7 +44,7 @@ export function Button({
     <Touchable
       label={label}
       aria-busy={isBusy}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={isBusy ? undefined : onPress}
       style={[styles.button, variantStyle, style]}
       {...props}
     >

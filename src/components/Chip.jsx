@@ -22,7 +22,7 @@ export function Chip({
       label={accessibilityLabel}
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.chip,
         TrailingIcon && styles.withTrailingIcon,

@@ -14,7 +14,7 @@ export function IconButton({
 }) {
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isRaised && styles.raised, style]}
       {...props}
     >

@@ -40,7 +40,7 @@ export function ListRow({
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...touchableProps}
     >

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isStraySecondTap } from "./double-tap.js";
 import { RevealViewContext } from "./FormScrollView.jsx";
 import { FullScreenModal } from "./FullScreenModal.jsx";
 import { IconButton } from "./IconButton.jsx";
@@ -17,7 +18,14 @@ export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <FullScreenModal onClose={onClose}>
-      <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.scrim} />
+      <Pressable
+        aria-hidden
+        accessible={false}
+        onPress={(event) => {
+          if (!isStraySecondTap(event, "scrim")) onClose();
+        }}
+        style={styles.scrim}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[

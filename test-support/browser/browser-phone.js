@@ -2,6 +2,7 @@ import path from "node:path";
 
 import { chromium } from "playwright-core";
 
+import { DOUBLE_TAP_MS } from "../../src/components/double-tap.js";
 import { findChromiumPath } from "../chromium.js";
 import { DEFAULT_POSITION } from "../fakes/gps.js";
 
@@ -32,7 +33,11 @@ function createUserActions(page) {
   }
 
   async function pressControls(...names) {
-    for (const name of names) await getControl(name).tap();
+    for (const name of names) {
+      await getControl(name).tap();
+      // The app ignores a quicker tap at the same position on a different control.
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+    }
   }
 
   function typeText(label, text) {

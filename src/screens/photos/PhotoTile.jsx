@@ -29,7 +29,7 @@ export function PhotoTile({
       <Touchable
         label={label}
         disabled={disabled}
-        onPress={() => onPress?.()}
+        onPress={onPress}
         style={[styles.tile, { width: size, height: size, backgroundColor: tone.background }]}
       >
         {uri && (
@@ -58,7 +58,7 @@ export function PhotoTile({
         <Touchable
           label={removeLabel}
           hitSlop={spacing.sm}
-          onPress={() => onRemove()}
+          onPress={onRemove}
           style={styles.remove}
         >
           <IconCircle size={24} backgroundColor={colors.text}>
