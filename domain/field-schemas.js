@@ -68,7 +68,7 @@ export const timestampSchema = v.pipe(
 
 export const latitudeSchema = buildNumberSchema(-90, 90, "Place the pin on the map");
 export const longitudeSchema = buildNumberSchema(-180, 180, "Place the pin on the map");
-export const accuracySchema = v.nullable(buildNumberSchema(0, LIMITS.accuracyM));
+export const distanceSchema = v.nullable(buildNumberSchema(0, LIMITS.distanceM));
 export const notesSchema = buildTextSchema(LIMITS.notesLength);
 
 export const emailSchema = v.pipe(

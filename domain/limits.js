@@ -13,7 +13,7 @@ export const LIMITS = {
   catchCount: 999,
   baitUsedG: 100_000,
   durationMinutes: 24 * 60,
-  accuracyM: 20_000_000,
+  distanceM: 21_000_000,
   photosPerEvent: 10,
   photosPerAsset: 30,
   photoBytes: 10 * 1024 * 1024,

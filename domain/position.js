@@ -42,12 +42,17 @@ export function hasGpsFix(event) {
   return event.accuracyM !== null;
 }
 
-/** Returns whether a GPS position is over 50 m from an asset, beyond the position's accuracy. */
-export function isFarFromAsset(position, asset) {
-  return hasGpsFix(position) && getDistanceM(position, asset) - position.accuracyM > FAR_DISTANCE_M;
+/**
+ * Returns how far from its asset an event was recorded, or null without an asset or a GPS fix. The
+ * distance stored on save takes precedence, because the asset may have been moved since.
+ */
+export function getEventDistanceM(event, asset) {
+  return asset && hasGpsFix(event) ? (event.assetDistanceM ?? getDistanceM(event, asset)) : null;
 }
 
-/** Returns how far from its asset an event was recorded, or null without an asset or a GPS fix. */
-export function getEventDistanceM(event, asset) {
-  return asset && hasGpsFix(event) ? getDistanceM(event, asset) : null;
+/** Returns whether an event or a fix is over 50 m from an asset, beyond its accuracy. */
+export function isFarFromAsset(position, asset) {
+  return (
+    hasGpsFix(position) && getEventDistanceM(position, asset) - position.accuracyM > FAR_DISTANCE_M
+  );
 }

@@ -21,7 +21,7 @@ const assetEntries = {
   label: fields.labelSchema,
   lat: fields.latitudeSchema,
   lng: fields.longitudeSchema,
-  accuracyM: fields.accuracySchema,
+  accuracyM: fields.distanceSchema,
   checkIntervalDays: fields.checkIntervalSchema,
   status: fields.assetStatusSchema,
   notes: fields.notesSchema,
@@ -33,7 +33,7 @@ const assetCreateSchema = v.object({
   ...recordReference,
   ...assetEntries,
   label: v.nullish(fields.labelSchema, ""),
-  accuracyM: v.optional(fields.accuracySchema, null),
+  accuracyM: v.optional(fields.distanceSchema, null),
   checkIntervalDays: v.optional(fields.checkIntervalSchema, DEFAULT_CHECK_INTERVAL_DAYS),
   status: v.optional(fields.assetStatusSchema, "active"),
   notes: v.nullish(fields.notesSchema, ""),
@@ -64,7 +64,8 @@ const eventCreateSchema = v.object({
   photoIds: v.optional(buildPhotoIdsSchema(LIMITS.photosPerEvent), []),
   lat: fields.latitudeSchema,
   lng: fields.longitudeSchema,
-  accuracyM: v.optional(fields.accuracySchema, null),
+  accuracyM: v.optional(fields.distanceSchema, null),
+  assetDistanceM: v.optional(fields.distanceSchema, null),
   occurredAt: fields.timestampSchema,
 });
 

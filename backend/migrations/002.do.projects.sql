@@ -98,6 +98,7 @@ CREATE TABLE events (
   lat              double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lng              double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
   accuracy_m       double precision CHECK (accuracy_m >= 0),
+  asset_distance_m double precision CHECK (asset_distance_m >= 0),
   occurred_at      timestamptz NOT NULL,
   user_id          uuid NOT NULL,
   device_id        uuid NOT NULL REFERENCES devices,

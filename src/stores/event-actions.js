@@ -1,22 +1,28 @@
 import { getLastBaitType } from "../../domain/checks.js";
-import { getEventPosition } from "../../domain/position.js";
+import { getEventDistanceM, getEventPosition } from "../../domain/position.js";
 import { toTimestamp } from "../../domain/time.js";
 import { rememberRecentNames } from "./name-suggestions.js";
 
 /**
  * Saves a new event with the photos of `draft`. Resolves to its id.
  *
- * The event occurs now unless `fields.occurredAt` is given. Its position is `fix` if that is fresh,
- * otherwise its asset's, otherwise `fields.lat` and `fields.lng`.
+ * The event occurs now unless `fields.occurredAt` is given. Its position is `fix` if that was fresh
+ * then, otherwise its asset's, otherwise `fields.lat` and `fields.lng`.
  */
 export async function createEvent(workspace, { projectId, fields, fix = null, draft }) {
   const { clock, random } = workspace.services;
-  const nowMs = clock.getNowMs();
+  const { occurredAt = toTimestamp(clock.getNowMs()) } = fields;
   const asset = workspace.projectStore.getProject(projectId).assets.get(fields.assetId);
+  const position = getEventPosition({
+    fix,
+    fallback: asset ?? fields,
+    nowMs: Date.parse(occurredAt),
+  });
   const payload = {
-    occurredAt: toTimestamp(nowMs),
     ...fields,
-    ...getEventPosition({ fix, fallback: asset ?? fields, nowMs }),
+    ...position,
+    occurredAt,
+    assetDistanceM: getEventDistanceM(position, asset),
     id: random.createId(),
     projectId,
     photoIds: draft?.photos.map((photo) => photo.id),

@@ -45,6 +45,7 @@ const FIELD_TYPES = {
     voided: "boolean",
     voidReason: "text",
     durationMinutes: "integer",
+    assetDistanceM: "float8",
     photoIds: "uuid[]",
     kind: "event_kind",
     species: "text",

@@ -51,3 +51,13 @@ test("restores a retired asset", async () => {
   await pressControls("Restore");
   expect(await findControl("Log check")).toBeOnTheScreen();
 });
+
+test("moving an asset does not change the distance of its earlier visits", async () => {
+  const { worker, asset } = await renderOfflineAsset();
+  await pressControls("Empty");
+
+  await worker.editAsset(asset, { lat: asset.lat + 0.002, lng: asset.lng });
+  await worker.goOnline();
+
+  expect(await findControl(/• 0 m away • Synced$/)).toBeOnTheScreen();
+});
