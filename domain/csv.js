@@ -15,3 +15,8 @@ export function formatCsvRows(rows) {
 export function formatCsvHeader(columns) {
   return BYTE_ORDER_MARK + formatCsvRows([columns]);
 }
+
+/** Returns the cell for a boolean. */
+export function formatBoolean(value) {
+  return value ? "yes" : "no";
+}

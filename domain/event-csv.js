@@ -1,11 +1,7 @@
 import { getEffectiveTime } from "./checks.js";
-import { formatCsvRows } from "./csv.js";
+import { formatBoolean, formatCsvRows } from "./csv.js";
 import { formatWithOffset } from "./dates.js";
 import { getEventDistanceM, hasGpsFix } from "./position.js";
-
-function formatBoolean(value) {
-  return value ? "yes" : "no";
-}
 
 /** The columns of "Export CSV". Each getter receives `{ event, asset, member }`. */
 export const STANDARD_COLUMNS = {

@@ -86,3 +86,15 @@ test("an asset without a position is not saved", async () => {
   await pressControls("Save trap");
   await expectText("Place the pin on the map");
 });
+
+test("a pin dropped on the whole-world map is not yet a position", async () => {
+  const { admin } = await startTeam();
+  admin.phone.gps.access = "denied";
+  await renderProject(admin);
+  await pressControls("Add asset");
+
+  await dragPin(40, 20);
+  await pressControls("Save trap");
+
+  await expectText("Place the pin on the map");
+});

@@ -10,9 +10,9 @@ export const RUN_KEY = "assignmentRun";
  * @typedef {object} Run
  * @property {string} projectId
  * @property {string} assignmentId
- * @property {string} date Skips apply only on this day.
+ * @property {string} date `passedIds` apply only on this day.
  * @property {"code" | "codeReversed" | "nearest"} order
- * @property {string[]} skippedIds
+ * @property {string[]} passedIds
  * @property {string | null} currentAssetId
  * @property {boolean} isOpen Whether its screen is open.
  */
@@ -26,7 +26,7 @@ export function getRun(storedRun, assignment, nowMs) {
     assignmentId: assignment.id,
     date,
     order: storedRun?.order ?? "code",
-    skippedIds: [],
+    passedIds: [],
     currentAssetId: null,
     isOpen: false,
   };
@@ -34,7 +34,7 @@ export function getRun(storedRun, assignment, nowMs) {
 
 /** Returns the asset to visit, or undefined. It stays the same until it is checked or skipped. */
 export function selectCurrentAsset({ run, remainingAssets, position }) {
-  const candidates = remainingAssets.filter((asset) => !run.skippedIds.includes(asset.id));
+  const candidates = remainingAssets.filter((asset) => !run.passedIds.includes(asset.id));
   return (
     candidates.find((asset) => asset.id === run.currentAssetId) ??
     sortAssets(candidates, run.order, position)[0]
@@ -45,4 +45,15 @@ export function selectCurrentAsset({ run, remainingAssets, position }) {
 export function getOpenRun({ preferences }) {
   const run = preferences.getState()[RUN_KEY];
   return run?.isOpen ? run : null;
+}
+
+/** Changes the stored run by the fields that `getFields(run)` returns. */
+export function updateRun({ preferences }, getFields) {
+  const run = preferences.getState()[RUN_KEY];
+  return preferences.setPreference(RUN_KEY, { ...run, ...getFields(run) });
+}
+
+/** Advances the run past an asset, after a skip or after a save that may not count as a check. */
+export function passAsset(workspace, asset) {
+  return updateRun(workspace, ({ passedIds }) => ({ passedIds: [...passedIds, asset.id] }));
 }

@@ -10,6 +10,7 @@ import { createDraftPhotoActions } from "./draft-photos.js";
  * @typedef {object} Draft
  * @property {string} key The route of its form.
  * @property {string} [title] The title of its form.
+ * @property {{ occurredAt: string, fix: object | null }} [origin] When and where it was filled in.
  * @property {string} id
  * @property {object} values Only the fields that the user changed.
  * @property {object[]} photos
@@ -96,7 +97,10 @@ export async function openDraftStore({ userStorage, services, directory, queue, 
     retryFailedWrites: storage.retryFailedWrites,
     removePhoto: photoActions.removePhoto,
     retryPhoto: photoActions.retryPhoto,
-    /** Stores any of `isOpen` and `title`. */
+    /** Returns the drafts that hold anything. */
+    listDrafts: () => Object.values(store.getState().drafts).filter(hasDraftContent),
+
+    /** Stores any of `isOpen`, `title` and `origin`. */
     describeDraft: (key, fields) => updateDraft(key, () => fields),
 
     /** Leaves a draft for later. Rejects if it would not survive a restart. */

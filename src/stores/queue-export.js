@@ -1,7 +1,27 @@
-import { formatCsvHeader, formatCsvRows } from "../../domain/csv.js";
+import { formatBoolean, formatCsvHeader, formatCsvRows } from "../../domain/csv.js";
+import { formatWithOffset } from "../../domain/dates.js";
 import { createCsvFile } from "./export-files.js";
 
-const FIXED_COLUMNS = ["project", "record", "name", "change", "saved at", "user", "photo count"];
+const FIXED_COLUMNS = [
+  "project",
+  "record",
+  "record name",
+  "change",
+  "saved at",
+  "user",
+  "photo count",
+];
+const CHANGE_NAMES = { create: "added", update: "edited", void: "voided", remove: "removed" };
+
+/** Converts "baitUsedG" to "bait used g". */
+function toColumnName(field) {
+  return field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+}
+
+function toCell(field, value) {
+  if (field === "occurredAt") return value && formatWithOffset(value);
+  return typeof value === "boolean" ? formatBoolean(value) : value;
+}
 
 /** Writes queue entries to a CSV file, with one column for each field that any of them has. */
 export function createQueueExport(workspace, entries) {
@@ -10,15 +30,15 @@ export function createQueueExport(workspace, entries) {
     labels.projectName,
     write.entity,
     labels.recordName,
-    write.op,
-    write.updatedAt,
+    CHANGE_NAMES[write.op],
+    formatWithOffset(write.updatedAt),
     workspace.user.displayName,
     photos.length,
-    ...fields.map((field) => write.payload[field]),
+    ...fields.map((field) => toCell(field, write.payload[field])),
   ]);
   return createCsvFile(workspace, {
     title: "TrapTally unsynced records",
-    text: formatCsvHeader([...FIXED_COLUMNS, ...fields]) + formatCsvRows(rows),
+    text: formatCsvHeader([...FIXED_COLUMNS, ...fields.map(toColumnName)]) + formatCsvRows(rows),
   });
 }
 

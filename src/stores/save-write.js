@@ -15,9 +15,20 @@ export class WriteRefusedError extends Error {
   }
 }
 
-// An edit is dated after the version that its author saw, so it wins even from a slow clock.
-function getWriteTime(target, nowMs) {
-  const seenAt = target?.updatedAt ?? target?.editedAt ?? target?.createdAt;
+function getLatestSeenTime(records, item) {
+  const target = getTargetRecord(records, item);
+  if (target) return target.updatedAt ?? target.editedAt ?? target.createdAt;
+  return item.payload.assetIds
+    ?.map((id) => records.assets.get(id)?.lastCheckAt)
+    .filter(Boolean)
+    .sort()
+    .at(-1);
+}
+
+// A write is dated after what its author saw, even by a slow clock. An edit therefore wins, and a
+// new assignment is not completed by earlier checks.
+function getWriteTime(records, item, nowMs) {
+  const seenAt = getLatestSeenTime(records, item);
   return toTimestamp(seenAt ? Math.max(nowMs, Date.parse(seenAt) + 1) : nowMs);
 }
 
@@ -82,11 +93,10 @@ export function createWriteSaver({ services, queue, projectStore, user, deviceId
   async function saveWrite({ draft, ...item }) {
     const projectId = getWriteProjectId(item);
     const records = projectStore.getRecords(projectId);
-    const target = getTargetRecord(records, item);
     const write = parseWrite({
       ...item,
       id: services.random.createId(),
-      updatedAt: getWriteTime(target, services.clock.getNowMs()),
+      updatedAt: getWriteTime(records, item, services.clock.getNowMs()),
     });
     assertAcceptable(write, records);
 
@@ -95,7 +105,7 @@ export function createWriteSaver({ services, queue, projectStore, user, deviceId
       write,
       photos: (draft?.photos ?? []).map((photo) => toQueuedPhoto(photo, write)),
       draftId: draft?.id ?? null,
-      labels: getLabels(records, { ...target, ...write.payload }),
+      labels: getLabels(records, { ...getTargetRecord(records, write), ...write.payload }),
     });
     onSave();
     return write.payload.id;

@@ -1,11 +1,15 @@
 import { encodeInviteCode, INVITE_CODE_LENGTH } from "../../domain/invite-codes.js";
 import { ValidationError } from "../../domain/validation.js";
 
-/** Saves an invite with a new random code. Resolves to its id. */
+/** Saves an invite with a new random code, replacing any to that address. Resolves to its id. */
 export async function createInvite(workspace, { projectId, email, role }) {
-  const members = workspace.projectStore.getProject(projectId).memberships.list();
-  if (members.some((member) => !member.removed && member.email === email.trim().toLowerCase())) {
+  const { memberships, invites } = workspace.projectStore.getProject(projectId);
+  const address = email.trim().toLowerCase();
+  if (memberships.list().some((member) => !member.removed && member.email === address)) {
     throw new ValidationError({ email: "That person is already in this project" });
+  }
+  for (const invite of invites.listByKey(address)) {
+    if (!invite.removed) await withdrawInvite(workspace, invite);
   }
 
   const { random } = workspace.services;

@@ -99,8 +99,9 @@ export function listSyncWarnings(inputs) {
   );
   return [
     ...addHeldEntries([...permissionWarnings, ...listRefusalWarnings(entries)], entries),
+    ...notices.filter(({ code }) => code === "access_removed"),
     ...listDeviceWarnings(syncState),
     ...listPhotoWarnings(entries),
-    ...notices,
+    ...notices.filter(({ code }) => code !== "access_removed"),
   ];
 }

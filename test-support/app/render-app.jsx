@@ -1,4 +1,4 @@
-import { act, configure, render } from "@testing-library/react-native";
+import { act, cleanup, configure, render } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
 
@@ -18,6 +18,8 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
+  // Unmounted first, so that the screens release the GPS watch before the stores stop.
+  cleanup();
   renderedApp = null;
   for (const team of openTeams.splice(0)) await team.close();
 });

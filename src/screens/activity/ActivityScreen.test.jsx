@@ -64,3 +64,9 @@ test("filters the events by kind", async () => {
 
   await expectText("No activity to show");
 });
+
+test("an untouched form is not saved", async () => {
+  await openActivityTab();
+  await pressControls("Log activity", "Save field work");
+  await expectText("Add a note, a photo or the time spent");
+});

@@ -1,14 +1,15 @@
 import { LIMITS } from "../../../domain/limits.js";
+import { ValidationError } from "../../../domain/validation.js";
 import { ChipGroup } from "../../components/ChipGroup.jsx";
 import { createEvent } from "../../stores/event-actions.js";
 import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { DraftScreen } from "../drafts/DraftScreen.jsx";
 import { useDraftForm } from "../drafts/use-draft-form.js";
+import { useDraftOrigin } from "../drafts/use-draft-origin.js";
 import { CatchFields } from "../events/CatchFields.jsx";
 import { toCatchFields } from "../events/event-form-values.js";
 import { getSaveLabel } from "../events/event-text.js";
 import { PositionField } from "../location/PositionField.jsx";
-import { useLocationWatch } from "../location/use-location-watch.js";
 import { getProjectPath } from "../paths.js";
 import { NotesPhotosEditor } from "../photos/NotesPhotosEditor.jsx";
 import { toOptions } from "../shared/labels.js";
@@ -34,24 +35,39 @@ const DEFAULT_VALUES = {
   position: null,
 };
 
+function assertNotBlank({ kind, notes, durationMinutes }, draft) {
+  if (
+    kind === "catch" ||
+    durationMinutes !== null ||
+    notes.trim() !== "" ||
+    draft.photos.length > 0
+  )
+    return;
+  throw new ValidationError({ notes: "Add a note, a photo or the time spent" });
+}
+
 function LogActivity() {
   const workspace = useWorkspace();
   const projectId = useProject().id;
   const { showSuccess } = useFeedback();
-  const getFix = useLocationWatch();
+  const path = getProjectPath(projectId, "events/new");
+  const origin = useDraftOrigin(path);
   const form = useDraftForm({
-    path: getProjectPath(projectId, "events/new"),
+    path,
     getDefaults: () => DEFAULT_VALUES,
     async onSave(values, draft) {
       const { kind, notes, position } = values;
+      const { occurredAt, fix } = origin.getOrigin();
       const fields = {
         kind,
         notes,
+        occurredAt,
         durationMinutes: parseDuration(values.durationMinutes),
         ...toCatchFields(values),
         ...position,
       };
-      await createEvent(workspace, { projectId, fields, fix: position ? null : getFix(), draft });
+      assertNotBlank(fields, draft);
+      await createEvent(workspace, { projectId, fields, fix: position ? null : fix, draft });
       showSuccess("Saved on this phone");
     },
     onSaved: goBack,
@@ -60,6 +76,7 @@ function LogActivity() {
   return (
     <DraftScreen
       form={form}
+      origin={origin}
       title="Log activity"
       dock={<SubmitButton submission={form} label={getSaveLabel(form.values.kind)} />}
     >
@@ -71,7 +88,7 @@ function LogActivity() {
         placeholder="What you did or saw"
         maxPhotoCount={LIMITS.photosPerEvent}
       />
-      <PositionField form={form} pinType="other" />
+      <PositionField form={form} resumedOrigin={origin.resumedOrigin} pinType="other" />
     </DraftScreen>
   );
 }

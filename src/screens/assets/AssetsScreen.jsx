@@ -10,7 +10,7 @@ import { Card } from "../../components/Card.jsx";
 import { ChipBar } from "../../components/ChipBar.jsx";
 import { EmptyState } from "../../components/EmptyState.jsx";
 import { IconButton } from "../../components/IconButton.jsx";
-import { commonStyles, sizes, spacing } from "../../components/theme.js";
+import { commonStyles } from "../../components/theme.js";
 import { useNowMs, usePermission, useProject, useServices } from "../../stores/hooks.js";
 import { DraftReminder } from "../drafts/DraftReminder.jsx";
 import { LocationBanner } from "../location/LocationBanner.jsx";
@@ -18,6 +18,7 @@ import { useLocationWatch } from "../location/use-location-watch.js";
 import { AssetMap } from "../map/AssetMap.jsx";
 import { OfflineMapSheet } from "../map/OfflineMapSheet.jsx";
 import { getNewAssetPath } from "../paths.js";
+import { ArchivedBanner } from "../projects/ArchivedBanner.jsx";
 import { DownloadProgress } from "../projects/DownloadProgress.jsx";
 import { openPath } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
@@ -25,6 +26,9 @@ import { withFocusedProject } from "../shared/with-focused-project.jsx";
 import { AssetList } from "./AssetList.jsx";
 import { useAssetFilters } from "./use-asset-filters.jsx";
 import { ViewToggle } from "./ViewToggle.jsx";
+
+// From the bottom of the map to the top of the download button.
+const MAP_CONTROLS_HEIGHT = 156;
 
 function getEmptyText(project, canAdd) {
   if (project.assets.list().length > 0)
@@ -82,7 +86,7 @@ function Assets() {
       title={project.name}
       isScrollable={false}
       headerRight={<ViewToggle value={view} onChange={setView} />}
-      floatingControlsHeight={isMap ? sizes.mainAction + spacing.md : 0}
+      floatingControlsHeight={isMap ? MAP_CONTROLS_HEIGHT : 0}
       dock={!isMap && renderAddButton()}
     >
       {isMap ? (
@@ -102,6 +106,7 @@ function Assets() {
           mainAction={renderAddButton(styles.floatingButton)}
         >
           <ChipBar>{filterChips}</ChipBar>
+          <ArchivedBanner />
           <LocationBanner consequence="the map can't show where you are" />
           <DraftReminder />
           {!project.isDownloaded && project.role && (

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { createAsset } from "../../stores/asset-actions.js";
 import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { useDraftForm } from "../drafts/use-draft-form.js";
+import { useDraftOrigin } from "../drafts/use-draft-origin.js";
 import { useLocationWatch } from "../location/use-location-watch.js";
 import { getAssetPath, getNewAssetPath } from "../paths.js";
 import { useFeedback } from "../shared/use-feedback.js";
@@ -20,17 +21,22 @@ function NewAsset() {
   const workspace = useWorkspace();
   const { id: projectId, assets } = useProject();
   const { showSuccess } = useFeedback();
-  const getFix = useLocationWatch();
   const pressedPoint = parsePoint(useLocalSearchParams());
+  const path = getNewAssetPath(projectId, pressedPoint);
+  const getFix = useLocationWatch();
+  const origin = useDraftOrigin(path);
   const getTypeDefaults = useMemo(
     () => createNewAssetDefaults(assets, workspace.user.id),
     [assets, workspace],
   );
 
   const form = useDraftForm({
-    path: getNewAssetPath(projectId, pressedPoint),
+    path,
     // A null position follows the GPS fix until the save.
-    getDefaults: (changedValues) => ({ ...getTypeDefaults(changedValues), position: pressedPoint }),
+    getDefaults: (changedValues) => ({
+      ...getTypeDefaults(changedValues),
+      position: pressedPoint ?? origin.resumedOrigin?.fix ?? null,
+    }),
     onSave: (values, draft) =>
       createAsset(workspace, {
         projectId,
@@ -43,14 +49,7 @@ function NewAsset() {
     },
   });
 
-  // A draft that is finished somewhere else must keep the position at which it was left.
-  return (
-    <AssetForm
-      form={form}
-      title="New asset"
-      onKeep={() => form.setValues({ position: form.values.position ?? getFix() })}
-    />
-  );
+  return <AssetForm form={form} origin={origin} title="New asset" />;
 }
 
 /** Adds an asset at the current position, or at the `lat` and `lng` of the route. */

@@ -2,6 +2,8 @@ import { useMemo } from "react";
 import { View } from "react-native";
 
 import { getCompletionTime } from "../../../domain/assignments.js";
+import { hasPermission } from "../../../domain/permissions.js";
+import { getMemberRole } from "../../../domain/writes/team-writes.js";
 import { BadgeRow } from "../../components/Badge.jsx";
 import { ProgressBar } from "../../components/ProgressBar.jsx";
 import { Text } from "../../components/Text.jsx";
@@ -11,13 +13,16 @@ import { countCalendarDays, formatDate } from "../shared/format-time.js";
 import { formatCount } from "../shared/format.js";
 import { getMemberName } from "../shared/labels.js";
 
-function getBadgeProps({ assignment, state, completedAt, nowMs }) {
+function getBadgeProps({ project, assignment, state, completedAt, nowMs }) {
   if (state === "cancelled") return { label: "Cancelled", tone: "grey" };
   if (state === "done")
     return {
       label: completedAt ? `Done ${formatDate(completedAt, nowMs)}` : "Done",
       tone: "green",
     };
+
+  if (!hasPermission(getMemberRole(project, assignment.assigneeId), "assignment.perform"))
+    return { label: "Needs reassigning", tone: "red" };
 
   const lateDays = countCalendarDays(assignment.dueDate, nowMs);
   if (lateDays > 0) return { label: `${formatCount(lateDays, "day")} late`, tone: "red" };
@@ -60,7 +65,7 @@ export function AssignmentSummary({ assignment, progress, nowMs }) {
 
   return (
     <>
-      <BadgeRow {...getBadgeProps({ assignment, state, completedAt, nowMs })}>
+      <BadgeRow {...getBadgeProps({ project, assignment, state, completedAt, nowMs })}>
         <Text variant="heading" style={commonStyles.shrink}>
           {assignment.title}
         </Text>

@@ -24,6 +24,7 @@ import { LocationBanner } from "../location/LocationBanner.jsx";
 import { useLocationWatch } from "../location/use-location-watch.js";
 import { getAssetPath } from "../paths.js";
 import { PhotoGrid } from "../photos/PhotoGrid.jsx";
+import { ArchivedBanner } from "../projects/ArchivedBanner.jsx";
 import { formatCount, joinParts } from "../shared/format.js";
 import { toOptions } from "../shared/labels.js";
 import { goBack, openPath } from "../shared/navigation.js";
@@ -68,18 +69,18 @@ function CurrentAssetCard({ asset, nowMs }) {
 }
 
 function RunSummary({ run, nowMs }) {
-  const skippedCount = run.progress.remainingAssets.length;
+  const uncheckedCount = run.progress.remainingAssets.length;
   return (
     <>
       <EmptyState
         icon={CircleCheck}
         title={
-          skippedCount > 0
-            ? `End of the line • ${formatCount(skippedCount, "asset")} skipped`
+          uncheckedCount > 0
+            ? `End of the line • ${formatCount(uncheckedCount, "asset")} not checked`
             : "All checked"
         }
       >
-        {skippedCount > 0 && <Chip label="Go back to skipped" onPress={run.revisitSkipped} />}
+        {uncheckedCount > 0 && <Chip label="Go back to them" onPress={run.revisitUnchecked} />}
       </EmptyState>
       <DayTally nowMs={nowMs} />
     </>
@@ -98,7 +99,12 @@ function Run({ assignment }) {
       onClose={goBack}
       dock={
         asset ? (
-          <CheckButtons asset={asset} onSkip={run.skipAsset} onUndo={run.returnToAsset} />
+          <CheckButtons
+            asset={asset}
+            onSkip={run.passAsset}
+            onSave={run.passAsset}
+            onUndo={run.returnToAsset}
+          />
         ) : (
           <Button label="Finish" onPress={goBack} />
         )
@@ -107,6 +113,7 @@ function Run({ assignment }) {
       {progress.state === "cancelled" && (
         <Banner message="An admin has cancelled this assignment." />
       )}
+      <ArchivedBanner />
       <AssignmentProgress progress={progress} />
       {asset ? (
         <>

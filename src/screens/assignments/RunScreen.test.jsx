@@ -94,3 +94,18 @@ test("a run that the user closed does not open after a restart", async () => {
 
   await expectText("1 open assignment");
 });
+
+test("a save that is not a check also advances", async () => {
+  await startRun(2);
+  await pressControls("Log check", "Maintenance", "Missing", "Save maintenance");
+  await expectCurrentAsset("RR-2");
+});
+
+test("a check from a slow clock advances", async () => {
+  const { worker } = await startRun(2);
+  worker.phone.clock.offsetMs = -3_600_000;
+
+  await pressControls("Empty");
+
+  await expectCurrentAsset("RR-2");
+});

@@ -76,3 +76,25 @@ test("the assignee filter shows the assets of that member's open work", async ()
   expect(await findControl(/^RR-2,/)).toBeOnTheScreen();
   expect(queryControl(/^Unassigned/)).toBeNull();
 });
+
+test("work assigned to a removed member is marked for reassigning", async () => {
+  const team = await startTeam();
+  const worker = await team.addMember("editor");
+  await team.assignTraps(worker, 1);
+  await team.removeMember(worker);
+
+  await renderProject(team.admin);
+  await pressControls("Work");
+
+  await expectText("Needs reassigning");
+});
+
+test("an assignment repeated on a slow clock is not completed by earlier checks", async () => {
+  const admin = await renderAssignedProject();
+  for (const asset of admin.project.assets.list()) await admin.logEvent(asset);
+  admin.phone.clock.offsetMs = 0;
+
+  await pressControls("Work", /^Ridge line/, "Repeat", "Assign work");
+
+  await expectText("0 of 2 checked");
+});

@@ -1,13 +1,19 @@
 import { useIsFocused, useNavigation } from "expo-router";
-import { useCallback, useEffect, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import { getAssignmentProgress } from "../../../domain/assignments.js";
-import { getRun, RUN_KEY, selectCurrentAsset } from "../../stores/assignment-run.js";
+import {
+  getRun,
+  passAsset,
+  RUN_KEY,
+  selectCurrentAsset,
+  updateRun,
+} from "../../stores/assignment-run.js";
 import { useAppStores, usePreference, useProject, useWorkspace } from "../../stores/hooks.js";
 
 /** Returns the `progress`, current `asset` and `order` of the run of an assignment, and its actions. */
 export function useAssignmentRun(assignment, nowMs) {
-  const { preferences } = useWorkspace();
+  const workspace = useWorkspace();
   const { location } = useAppStores();
   const { assets } = useProject();
   const navigation = useNavigation();
@@ -25,24 +31,23 @@ export function useAssignmentRun(assignment, nowMs) {
     if (!isStored && isFocused) storeRun({ ...run, currentAssetId, isOpen: true });
   }, [run, currentAssetId, isFocused, storeRun]);
 
-  // It reads the store, because "Undo" on a toast calls a function from an earlier render.
-  const updateRun = useCallback(
-    (fields) => storeRun({ ...preferences.getState()[RUN_KEY], ...fields }),
-    [preferences, storeRun],
-  );
-
   useEffect(
-    () => navigation.addListener("beforeRemove", () => updateRun({ isOpen: false })),
-    [navigation, updateRun],
+    () =>
+      navigation.addListener("beforeRemove", () => updateRun(workspace, () => ({ isOpen: false }))),
+    [navigation, workspace],
   );
 
   return {
     progress,
     asset,
     order: run.order,
-    setOrder: (order) => updateRun({ order, currentAssetId: null }),
-    skipAsset: () => updateRun({ skippedIds: [...run.skippedIds, asset.id] }),
-    returnToAsset: ({ id }) => updateRun({ currentAssetId: id }),
-    revisitSkipped: () => updateRun({ skippedIds: [] }),
+    setOrder: (order) => updateRun(workspace, () => ({ order, currentAssetId: null })),
+    passAsset: (passedAsset = asset) => passAsset(workspace, passedAsset),
+    returnToAsset: ({ id }) =>
+      updateRun(workspace, ({ passedIds }) => ({
+        currentAssetId: id,
+        passedIds: passedIds.filter((passedId) => passedId !== id),
+      })),
+    revisitUnchecked: () => updateRun(workspace, () => ({ passedIds: [] })),
   };
 }

@@ -55,10 +55,21 @@ function UnsentWork({ entries }) {
   );
 }
 
+function UnfinishedDraft({ draft }) {
+  return (
+    <Card>
+      <Text variant="heading">{`Unfinished: ${draft.title ?? "a record"}`}</Text>
+      {Boolean(draft.values.notes) && <Text selectable>{draft.values.notes}</Text>}
+      <UnsentPhotos photos={draft.photos.filter((photo) => photo.status === "ready")} />
+    </Card>
+  );
+}
+
 function Revoked() {
   const { session } = useAppStores();
   const workspace = useWorkspace();
   const [entries] = useState(() => workspace.queue.getEntries().filter(hasUnsentPart));
+  const drafts = workspace.drafts.listDrafts();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -75,9 +86,11 @@ function Revoked() {
         icon={Ban}
         message={`This device was removed from the account ${workspace.user.email}, so it can no longer sync.`}
       />
-      {entries.length > 0 ? (
-        <UnsentWork entries={entries} />
-      ) : (
+      {entries.length > 0 && <UnsentWork entries={entries} />}
+      {drafts.map((draft) => (
+        <UnfinishedDraft key={draft.id} draft={draft} />
+      ))}
+      {entries.length + drafts.length === 0 && (
         <Text>Everything from this phone was already synced.</Text>
       )}
       {isConfirming && (

@@ -40,7 +40,7 @@ test("a revoked device offers its unsynced records with their fields as CSV", as
   expect(parseCsv(phone.outputs.sharedFiles[0].text)).toMatchObject([
     {
       project: "Rimu Ridge",
-      name: "RR-1",
+      "record name": "RR-1",
       species: "Stoat",
       count: "2",
       notes: "Unsent note",
@@ -69,4 +69,15 @@ test("the unsynced work of a revoked device uploads after a new sign-in", async 
 
   const { events, photos } = await downloadProject(team);
   expect([events.list().length, photos.list().length]).toEqual([1, 1]);
+});
+
+test("a revoked device offers the photo of an unfinished draft", async () => {
+  const { team, worker } = await renderOfflineAsset();
+  await pressControls("Log check", "Camera");
+  await findControl("Preview photo 1");
+  team.faults.enable("deviceRevoked");
+
+  await worker.goOnline();
+
+  expect(await findControl("Share photo 1")).toBeOnTheScreen();
 });

@@ -99,6 +99,11 @@ export function SignInScreen() {
             message={`Waiting on this phone: ${formatUnsentCounts(lastSignOut.counts)}. Sign in as ${lastSignOut.email} to upload.`}
           />
         )}
+        {form.errorMessage && (
+          <Text variant="caption">
+            Forgot your password? Ask whoever runs your TrapTally server to reset it.
+          </Text>
+        )}
       </ScreenContent>
     </Screen>
   );

@@ -15,7 +15,14 @@ export function DraftReminder() {
   const [draft, ...otherDrafts] = Object.values(drafts).filter(
     (candidate) => candidate.key.startsWith(projectPath) && hasDraftContent(candidate),
   );
-  if (!draft || !canRecord) return null;
+  if (!draft) return null;
+  if (!canRecord)
+    return (
+      <Banner
+        icon={FilePenLine}
+        message="Your unfinished draft is kept on this phone until you can record here again."
+      />
+    );
 
   const others = otherDrafts.length > 0 ? ` and ${otherDrafts.length} more` : "";
   return (

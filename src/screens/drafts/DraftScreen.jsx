@@ -13,6 +13,7 @@ import { goBack } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
 import { SubmitButton } from "../shared/SubmitButton.jsx";
 import { useSubmit } from "../shared/use-submit.js";
+import { ResumedDraftBanner } from "./ResumedDraftBanner.jsx";
 
 function LeaveSheet({ onKeep, onDiscard, onClose }) {
   const keeping = useSubmit(onKeep);
@@ -41,9 +42,9 @@ function LeaveSheet({ onKeep, onDiscard, onClose }) {
  * The Screen of a `useDraftForm` form. Leaving it with changes asks whether to keep them.
  *
  * @param {object} props
- * @param {() => void} [props.onKeep] Called before the user leaves a draft for later.
+ * @param {object} [props.origin] The result of `useDraftOrigin`, for a form that records one.
  */
-export function DraftScreen({ form, title, onKeep, children, ...screenProps }) {
+export function DraftScreen({ form, title, origin, children, ...screenProps }) {
   const { drafts } = useWorkspace();
   const navigation = useNavigation();
   const hasContent = useStore(drafts, (state) => hasDraftContent(state.drafts[form.path]));
@@ -66,7 +67,6 @@ export function DraftScreen({ form, title, onKeep, children, ...screenProps }) {
   }
 
   async function handleKeep() {
-    onKeep?.();
     await drafts.keepDraft(form.path);
     leaveScreen();
   }
@@ -88,6 +88,7 @@ export function DraftScreen({ form, title, onKeep, children, ...screenProps }) {
       }
       {...screenProps}
     >
+      {origin && <ResumedDraftBanner origin={origin} />}
       {children}
       {leaveAction && (
         <LeaveSheet

@@ -1,5 +1,8 @@
+import { useStore } from "zustand";
+
 import { Button } from "../../components/Button.jsx";
 import { ButtonRow } from "../../components/ButtonRow.jsx";
+import { hasDraftContent } from "../../stores/draft-store.js";
 import { createQuickCheck, voidEvent } from "../../stores/event-actions.js";
 import { useAppStores, useWorkspace } from "../../stores/hooks.js";
 import { getAssetPath } from "../paths.js";
@@ -25,13 +28,16 @@ const QUICK_CHECKS = {
  *
  * @param {object} props
  * @param {() => void} [props.onSkip] Adds a "Skip" button.
+ * @param {(asset: object) => void} [props.onSave]
  * @param {(asset: object) => void} [props.onUndo]
  */
-export function CheckButtons({ asset, onSkip, onUndo }) {
+export function CheckButtons({ asset, onSkip, onSave, onUndo }) {
   const workspace = useWorkspace();
   const { location } = useAppStores();
   const { showSuccess, showError } = useFeedback();
-  const { confirmDistance, distanceSheet } = useDistanceCheck(asset);
+  const { confirmDistance, distanceSheet } = useDistanceCheck(asset, () => location.getState().fix);
+  const logPath = getAssetPath(asset, "log");
+  const hasDraft = useStore(workspace.drafts, (state) => hasDraftContent(state.drafts[logPath]));
   const [isBlocked, runGuarded] = useCooldown();
 
   async function undoCheck(id) {
@@ -42,6 +48,7 @@ export function CheckButtons({ asset, onSkip, onUndo }) {
 
   async function saveCheck(rebaited) {
     const id = await createQuickCheck(workspace, { asset, rebaited, fix: location.getState().fix });
+    onSave?.(asset);
     showSuccess(`${asset.code} checked`, {
       label: "Undo",
       onPress: () => undoCheck(id).catch(showError),
@@ -74,7 +81,10 @@ export function CheckButtons({ asset, onSkip, onUndo }) {
             onPress={() => runGuarded(onSkip)}
           />
         )}
-        <Button label="Log check" onPress={() => openPath(getAssetPath(asset, "log"))} />
+        <Button
+          label={hasDraft ? "Continue draft" : "Log check"}
+          onPress={() => openPath(logPath)}
+        />
       </ButtonRow>
       {distanceSheet}
     </>

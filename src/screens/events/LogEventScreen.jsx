@@ -7,13 +7,13 @@ import { EVENT_KINDS } from "../../../domain/constants.js";
 import { LIMITS } from "../../../domain/limits.js";
 import { Button } from "../../components/Button.jsx";
 import { ChipGroup } from "../../components/ChipGroup.jsx";
-import { getOpenRun } from "../../stores/assignment-run.js";
+import { getOpenRun, passAsset } from "../../stores/assignment-run.js";
 import { createEvent } from "../../stores/event-actions.js";
 import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { DraftScreen } from "../drafts/DraftScreen.jsx";
 import { useDraftForm } from "../drafts/use-draft-form.js";
+import { useDraftOrigin } from "../drafts/use-draft-origin.js";
 import { LocationBanner } from "../location/LocationBanner.jsx";
-import { useLocationWatch } from "../location/use-location-watch.js";
 import { getAssetPath, getRunPath } from "../paths.js";
 import { NotesPhotosEditor } from "../photos/NotesPhotosEditor.jsx";
 import {
@@ -52,38 +52,40 @@ function StateField({ form, asset }) {
   );
 }
 
-function getReturnPath(workspace, asset) {
-  const run = getOpenRun(workspace);
-  return run?.currentAssetId === asset.id ? getRunPath(run) : getAssetPath(asset);
-}
-
 function LogEvent({ asset }) {
   const workspace = useWorkspace();
   const { events } = useProject();
   const isFurtherCatch = useLocalSearchParams().kind === "catch";
   const { showSuccess } = useFeedback();
-  const getFix = useLocationWatch();
-  const { confirmDistance, distanceSheet } = useDistanceCheck(asset);
   const lastBaitType = useMemo(
     () => getLastBaitType(events.listByKey(asset.id)),
     [events, asset.id],
   );
   const catchPath = getAssetPath(asset, "log?kind=catch");
+  const path = isFurtherCatch ? catchPath : getAssetPath(asset, "log");
+  const origin = useDraftOrigin(path);
+  const { confirmDistance, distanceSheet } = useDistanceCheck(asset, () => origin.getOrigin().fix);
 
   const form = useDraftForm({
-    path: isFurtherCatch ? catchPath : getAssetPath(asset, "log"),
+    path,
     getDefaults: ({ kind = isFurtherCatch ? "catch" : "check" }) =>
       getEventDefaults({ asset, kind, lastBaitType }),
     async onSave(values, draft) {
+      const { occurredAt, fix } = origin.getOrigin();
       await createEvent(workspace, {
         projectId: asset.projectId,
-        fields: { ...toEventFields(values), assetId: asset.id },
-        fix: getFix(),
+        fields: { ...toEventFields(values), assetId: asset.id, occurredAt },
+        fix,
         draft,
       });
       showSuccess("Saved on this phone");
     },
-    onSaved: () => returnToPath(getReturnPath(workspace, asset)),
+    onSaved() {
+      const run = getOpenRun(workspace);
+      const isInRun = run?.currentAssetId === asset.id;
+      if (isInRun) passAsset(workspace, asset);
+      returnToPath(isInRun ? getRunPath(run) : getAssetPath(asset));
+    },
   });
 
   function openFurtherCatch() {
@@ -93,6 +95,7 @@ function LogEvent({ asset }) {
   return (
     <DraftScreen
       form={form}
+      origin={origin}
       title={`Log • ${asset.code}`}
       dock={
         <SubmitButton
@@ -114,7 +117,7 @@ function LogEvent({ asset }) {
         placeholder="Anything worth recording"
         maxPhotoCount={LIMITS.photosPerEvent}
       />
-      <RecordingDetails asset={asset} />
+      {!origin.resumedOrigin && <RecordingDetails asset={asset} />}
       {form.values.kind === "catch" && (
         <Button
           label="Save and add another species"

@@ -1,22 +1,20 @@
 import { useState } from "react";
 
 import { getDistanceM } from "../../../domain/geo.js";
-import { getFreshFix, isFarFromAsset } from "../../../domain/position.js";
-import { useAppStores } from "../../stores/hooks.js";
+import { isFarFromAsset } from "../../../domain/position.js";
 import { ConfirmSheet } from "../shared/ConfirmSheet.jsx";
 import { formatDistance } from "../shared/format.js";
 import { ASSET_TYPE_NOUNS } from "../shared/labels.js";
 
 /**
  * Guards against recording at the wrong asset. `confirmDistance(saveEvent)` calls `saveEvent` at
- * once, or asks first in `distanceSheet` when a current fix is far from the asset.
+ * once, or asks first in `distanceSheet` when `getFix()` is far from the asset.
  */
-export function useDistanceCheck(asset) {
-  const { location, services } = useAppStores();
+export function useDistanceCheck(asset, getFix) {
   const [question, setQuestion] = useState(null);
 
   function confirmDistance(saveEvent) {
-    const fix = getFreshFix(location.getState().fix, services.clock.getNowMs());
+    const fix = getFix();
     if (fix && isFarFromAsset(fix, asset))
       setQuestion({
         saveEvent,

@@ -1,13 +1,14 @@
+import { Field } from "../../components/Field.jsx";
 import { useLocation } from "../../stores/hooks.js";
 import { PositionPicker } from "../map/PositionPicker.jsx";
 import { PositionStatus } from "./PositionStatus.jsx";
 
 /**
- * The `position` of a form, with a pin to drag. A null value follows the GPS fix.
- * Other props go to `PositionPicker`.
+ * The `position` of a form, with a pin to drag. A null value follows the GPS fix, or takes the
+ * fix of `resumedOrigin` if there is one. Other props go to `PositionPicker`.
  */
-export function PositionField({ form, ...pickerProps }) {
-  const fix = useLocation((state) => state.fix);
+export function PositionField({ form, resumedOrigin, ...pickerProps }) {
+  const fix = useLocation((state) => (resumedOrigin ?? state).fix);
   const position = form.values.position ?? fix;
 
   function handleChange(newPosition) {
@@ -21,12 +22,10 @@ export function PositionField({ form, ...pickerProps }) {
 
   return (
     <>
-      <PositionPicker position={position} onChange={handleChange} {...pickerProps} />
-      <PositionStatus
-        position={position}
-        error={!position && form.fieldErrors.lat}
-        onUseFix={fix && form.values.position && handleUseFix}
-      />
+      <Field error={!position && form.fieldErrors.lat}>
+        <PositionPicker position={position} onChange={handleChange} {...pickerProps} />
+      </Field>
+      <PositionStatus position={position} onUseFix={fix && form.values.position && handleUseFix} />
     </>
   );
 }

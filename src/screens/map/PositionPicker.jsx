@@ -18,6 +18,8 @@ import { ZoomButtons } from "./ZoomButtons.jsx";
 
 const HEIGHT = 210;
 const NEIGHBOUR_OFFSET = 70;
+const MIN_PLACEMENT_ZOOM = 12;
+const COARSE_DROP_ZOOM_STEP = 3;
 
 // Without a position, the pin starts beside the asset that was added last.
 function getStartCamera(position, latestAsset) {
@@ -44,7 +46,9 @@ export function PositionPicker({ position, assetId, pinType, pinLabel, onChange 
   const { viewport, liveCamera, moveToCamera } = map;
   const markers = useMarkers({ assets, viewport, nowMs });
   const [isPanned, setIsPanned] = useState(false);
+
   const { x, y } = position ? toWorldPoint(position) : startCamera;
+
   const isCentredOnPin = Boolean(position) && hasGpsFix(position) && !isPanned;
 
   useEffect(() => {
@@ -55,7 +59,13 @@ export function PositionPicker({ position, assetId, pinType, pinLabel, onChange 
 
   function handleDrop(point) {
     setIsPanned(false);
-    onChange(roundPosition(toCoordinates(point)));
+    const { zoom } = liveCamera.get();
+    const droppedPosition = roundPosition(toCoordinates(point));
+    // A drop from far out is kilometres wide. It zooms in there, and is not yet a first position.
+    const isCoarse = zoom < MIN_PLACEMENT_ZOOM;
+    if (isCoarse)
+      moveToCamera({ ...toWorldPoint(droppedPosition), zoom: zoom + COARSE_DROP_ZOOM_STEP });
+    if (position || !isCoarse) onChange(droppedPosition);
   }
 
   return (
@@ -75,7 +85,9 @@ export function PositionPicker({ position, assetId, pinType, pinLabel, onChange 
         <View style={styles.buttons}>
           <ZoomButtons onZoom={map.changeZoom} />
           <Text variant="small" style={styles.hint}>
-            Drag the pin to place it
+            {viewport.camera.zoom < MIN_PLACEMENT_ZOOM
+              ? "Drag the pin to zoom in there"
+              : "Drag the pin to place it"}
           </Text>
         </View>
       </View>

@@ -9,9 +9,11 @@ import { EmptyState } from "../../components/EmptyState.jsx";
 import { ButtonRow } from "../../components/ButtonRow.jsx";
 import { IconButton } from "../../components/IconButton.jsx";
 import { LoadingState } from "../../components/LoadingState.jsx";
+import { Text } from "../../components/Text.jsx";
 import { useNowMs, useProjectsById, useWorkspace } from "../../stores/hooks.js";
 import { createProject } from "../../stores/project-actions.js";
 import { getProjectPath } from "../paths.js";
+import { formatCount } from "../shared/format.js";
 import { openPath } from "../shared/navigation.js";
 import { Screen } from "../shared/Screen.jsx";
 import { sortByName } from "../shared/sort-by-name.js";
@@ -34,9 +36,9 @@ function NoProjects() {
 export function ProjectsScreen() {
   const workspace = useWorkspace();
   const nowMs = useFocusedValue(useNowMs());
-  const projects = sortByName(Object.values(useFocusedValue(useProjectsById())), "name").filter(
-    (project) => !project.archived,
-  );
+  const allProjects = sortByName(Object.values(useFocusedValue(useProjectsById())), "name");
+  const projects = allProjects.filter((project) => !project.archived);
+  const archivedCount = allProjects.length - projects.length;
   const [sheetName, setSheetName] = useState(null);
   useScreenRestore();
 
@@ -62,6 +64,12 @@ export function ProjectsScreen() {
       {projects.map((project) => (
         <ProjectCard key={project.id} project={project} nowMs={nowMs} />
       ))}
+      {archivedCount > 0 && (
+        <Text
+          variant="caption"
+          isCentered
+        >{`${formatCount(archivedCount, "archived project is", "archived projects are")} hidden. Admins can restore in Settings.`}</Text>
+      )}
       {sheetName === "create" && (
         <ProjectNameSheet
           title="New project"

@@ -2,7 +2,6 @@ import { router, useNavigation } from "expo-router";
 import { useEffect } from "react";
 
 import { getOpenRun, RUN_KEY } from "../../stores/assignment-run.js";
-import { hasDraftContent } from "../../stores/draft-store.js";
 import { useWorkspace } from "../../stores/hooks.js";
 import { getRunPath } from "../paths.js";
 
@@ -10,9 +9,7 @@ import { getRunPath } from "../paths.js";
 // no longer allows, is therefore not opened in a loop.
 function takeOpenPath(workspace) {
   const { drafts, preferences } = workspace;
-  const draft = Object.values(drafts.getState().drafts).find(
-    (candidate) => candidate.isOpen && hasDraftContent(candidate),
-  );
+  const draft = drafts.listDrafts().find(({ isOpen }) => isOpen);
   if (draft) {
     drafts.describeDraft(draft.key, { isOpen: false });
     return draft.key;

@@ -93,3 +93,18 @@ test("a deletion request can be cancelled", async () => {
 
   await expectText("Archived");
 });
+
+test("sign-out warns about an unfinished draft", async () => {
+  const { admin } = await openSettings();
+  await admin.workspace.drafts.setValues("/form", { notes: "Unfinished" });
+
+  await pressControls("Sign out");
+
+  await expectText("Not synced yet: 1 draft");
+});
+
+test("Projects says that an archived project is hidden", async () => {
+  await archiveProject();
+  await pressControls("Back", "Back");
+  await expectText(/^1 archived project is hidden/);
+});

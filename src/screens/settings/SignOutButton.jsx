@@ -3,14 +3,17 @@ import { useState } from "react";
 
 import { Banner } from "../../components/Banner.jsx";
 import { Button } from "../../components/Button.jsx";
-import { useAppStores, useSyncStatus } from "../../stores/hooks.js";
+import { useAppStores, useSyncStatus, useWorkspace } from "../../stores/hooks.js";
 import { ConfirmSheet } from "../shared/ConfirmSheet.jsx";
 import { formatUnsentCounts } from "../sync/status-text.js";
 
 /** Signs out after a confirmation, which warns about unsynced work. */
 export function SignOutButton() {
   const { session } = useAppStores();
-  const unsentText = formatUnsentCounts(useSyncStatus().counts);
+  const unsentText = formatUnsentCounts({
+    ...useSyncStatus().counts,
+    drafts: useWorkspace().drafts.listDrafts().length,
+  });
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

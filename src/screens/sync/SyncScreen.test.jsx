@@ -105,3 +105,17 @@ test("the export of a refused asset includes the check that waits behind it", as
     { record: "event" },
   ]);
 });
+
+test("a removed member with nothing queued can export their own records", async () => {
+  const { team, worker, asset, phone } = await renderOfflineAsset();
+  await worker.logEvent(asset, { notes: "Own record" });
+  await team.admin.logEvent(null, { kind: "observation" });
+  await team.admin.syncNow();
+  await worker.goOnline();
+  await team.removeMember(worker);
+  await worker.syncNow();
+
+  await pressControls(/Permission revoked/, "Export my records");
+
+  expect(parseCsv(phone.outputs.sharedFiles[0].text)).toMatchObject([{ notes: "Own record" }]);
+});

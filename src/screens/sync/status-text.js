@@ -10,7 +10,13 @@ import { formatCount, joinParts } from "../shared/format.js";
 import { describeWarning } from "./warning-text.js";
 
 const CONNECTION_LABELS = { offline: "No connection", unreachable: "Server unreachable" };
-const COUNT_NOUNS = { assets: "asset", events: "event", photos: "photo", changes: "change" };
+const COUNT_NOUNS = {
+  assets: "asset",
+  events: "event",
+  photos: "photo",
+  changes: "change",
+  drafts: "draft",
+};
 const SAFE_MESSAGE = "Everything is still saved on this phone.";
 
 /** The look of each `kind` of sync status, and its explanation in Sync detail. */

@@ -1,3 +1,4 @@
+import { shareOwnEvents } from "../../stores/project-actions.js";
 import { shareQueueExport } from "../../stores/queue-export.js";
 import { discardEntries, retryEntries, retrySync } from "../../stores/sync-actions.js";
 import { discardQueuedPhotos } from "../../sync/queue-cleanup.js";
@@ -45,6 +46,13 @@ function listNoticeActions(workspace, { id, projectId, entity, recordId }) {
   return actions;
 }
 
+function listRemovalActions(workspace, notice) {
+  return [
+    { label: "Export my records", run: () => shareOwnEvents(workspace, notice.projectId) },
+    ...listNoticeActions(workspace, notice),
+  ];
+}
+
 function listSettingsActions({ services }) {
   return [{ label: "Open settings", run: services.system.openSettings }];
 }
@@ -53,7 +61,7 @@ const ACTION_LISTERS = {
   permission_revoked: listEntryActions,
   write_refused: listEntryActions,
   photos_failed: listPhotoActions,
-  access_removed: listNoticeActions,
+  access_removed: listRemovalActions,
   duplicate_code: listNoticeActions,
   stale_write: listNoticeActions,
   wrong_clock: listSettingsActions,

@@ -5,10 +5,11 @@ import { Banner } from "../../components/Banner.jsx";
 import { Button } from "../../components/Button.jsx";
 import { Sheet } from "../../components/Sheet.jsx";
 import { Text } from "../../components/Text.jsx";
-import { useWorkspace } from "../../stores/hooks.js";
+import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { changeMemberRole, removeMember } from "../../stores/team-actions.js";
 import { getEventPath } from "../paths.js";
 import { ConfirmSheet } from "../shared/ConfirmSheet.jsx";
+import { REFUSAL_MESSAGES } from "../shared/error-messages.js";
 import { openPath } from "../shared/navigation.js";
 import { SubmitButton } from "../shared/SubmitButton.jsx";
 import { useForm } from "../shared/use-form.js";
@@ -19,12 +20,25 @@ const INVITE_WARNING = "Pending invites are withdrawn too, because this admin kn
 /** Changes a member's role or removes the member. `lastEvent` is the member's latest record. */
 export function MemberSheet({ member, lastEvent, onClose }) {
   const workspace = useWorkspace();
+  const { memberships } = useProject();
   const [isRemoving, setIsRemoving] = useState(false);
   const form = useForm({
     initialValues: { role: member.role },
     onSubmit: ({ role }) => changeMemberRole(workspace, { ...member, role }).then(onClose),
   });
   const isChanged = form.values.role !== member.role;
+
+  const isOnlyAdmin = memberships
+    .listByKey("admin")
+    .every((admin) => admin.removed || admin.id === member.id);
+
+  if (isOnlyAdmin) {
+    return (
+      <Sheet title={member.displayName} onClose={onClose}>
+        <Text>{REFUSAL_MESSAGES.last_admin_required}</Text>
+      </Sheet>
+    );
+  }
 
   function openLastEvent() {
     onClose();

@@ -79,6 +79,18 @@ test("a removed member loses access", async () => {
 
 test("the only admin cannot take another role", async () => {
   await openTeamTab();
-  await pressControls(/^Manager/, /^Viewer/, "Change role");
+  await pressControls(/^Manager/);
   await expectText(/A project needs at least one admin/);
+});
+
+test("inviting an address again replaces its earlier invite", async () => {
+  const { admin, invitee } = await inviteNewViewer();
+  await pressControls("Invite");
+  await typeText("Email", invitee.account.email);
+
+  await saveForm("Create invite code");
+
+  expect(admin.project.invites.list().filter(({ removed }) => !removed)).toMatchObject([
+    { role: "editor" },
+  ]);
 });
