@@ -45,7 +45,9 @@ export function getAvailableCode({ assets, code, assetId }) {
   return candidate;
 }
 
-/** Returns the first free code that follows `previousCode` (RR-16 after RR-15), or "" if none does. */
+/**
+ * Returns the first free code that follows `previousCode` (RR-16 after RR-15), or "" if none does.
+ */
 export function suggestNextCode({ assets, previousCode }) {
   const match = LAST_NUMBER_PATTERN.exec(previousCode);
   if (!match) return "";

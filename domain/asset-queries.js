@@ -16,7 +16,8 @@ const STATUS_PREDICATES = {
  * @param {object[]} assets
  * @param {object} filters A null filter is not applied.
  * @param {string | null} filters.type
- * @param {"overdue" | "upToDate" | "retired" | "any" | null} filters.status Null hides retired assets.
+ * @param {"overdue" | "upToDate" | "retired" | "any" | null} filters.status Null hides retired
+ * assets.
  * @param {Set<string> | null} filters.assetIds
  * @param {number} filters.nowMs
  */
@@ -43,7 +44,9 @@ function getSearchTexts(asset) {
   return searchTextsByAsset.get(asset);
 }
 
-/** Returns the assets that match `query`: the exact code, then other codes, then labels and notes. */
+/**
+ * Returns the assets that match `query`: the exact code, then other codes, then labels and notes.
+ */
 export function searchAssets(assets, query) {
   const text = toSearchText(query);
   if (text === "") return assets;

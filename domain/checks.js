@@ -6,7 +6,9 @@ export function isCheck(event) {
   return !event.voided && event.assetId !== null && CHECK_KINDS.includes(event.kind);
 }
 
-/** Returns the timestamp from which an event counts: one dated in the future counts from receipt. */
+/**
+ * Returns the timestamp from which an event counts: one dated in the future counts from receipt.
+ */
 export function getEffectiveTime(event) {
   return capAtReceipt(event.occurredAt, event.receivedAt);
 }

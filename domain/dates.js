@@ -1,4 +1,5 @@
-// A date is a YYYY-MM-DD day in the phone's time zone. A range `{ startDate, endDate }` includes both ends.
+// A date is a YYYY-MM-DD day in the phone's time zone. A range `{ startDate, endDate }` includes
+// both ends.
 
 import moment from "moment";
 

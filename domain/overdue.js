@@ -10,7 +10,9 @@ export function isOverdue(asset, nowMs) {
   return asset.status === "active" && nowMs > getDueTimeMs(asset);
 }
 
-/** Returns the whole days by which an asset is overdue: at least 1 if it is overdue, otherwise 0. */
+/**
+ * Returns the whole days by which an asset is overdue: at least 1 if it is overdue, otherwise 0.
+ */
 export function getOverdueDays(asset, nowMs) {
   if (!isOverdue(asset, nowMs)) return 0;
   return Math.max(1, Math.floor((nowMs - getDueTimeMs(asset)) / DAY_MS));

@@ -86,7 +86,9 @@ export function listOverdueAssets(assets, { assetType, nowMs }) {
   return sortByKey(overdueAssets, getDueTimeMs);
 }
 
-/** Returns the assets with a check among `events`, and the active ones that existed and have none. */
+/**
+ * Returns the assets with a check among `events`, and the active ones that existed and have none.
+ */
 export function splitVisitedAssets(assets, events, { endDate, assetType }) {
   const visitedIds = new Set(events.filter(isCheck).map((event) => event.assetId));
   const endAt = getDateStart(addToDate(endDate, 1, "day"));

@@ -34,10 +34,10 @@ export async function spawnBackend({ databaseUrl, photoDirectory }) {
     exit.then(() => reject(new Error(`The backend exited before it listened: ${output}`)));
   });
 
-  async function stop(signal = "SIGKILL") {
+  async function stopProcess(signal = "SIGKILL") {
     child.kill(signal);
     return (await exit)[0];
   }
 
-  return { url, stop, getOutput: () => output };
+  return { url, stop: stopProcess, getOutput: () => output };
 }

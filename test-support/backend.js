@@ -30,7 +30,7 @@ export async function startTestBackend(t, options = {}) {
   );
 
   let closing;
-  const close = () => (closing ??= server.close().finally(removeStorage));
-  t?.after(close);
-  return { ...server, databaseUrl, photoDirectory, close };
+  const closeBackend = () => (closing ??= server.close().finally(removeStorage));
+  t?.after(closeBackend);
+  return { ...server, databaseUrl, photoDirectory, close: closeBackend };
 }

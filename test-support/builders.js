@@ -8,7 +8,7 @@ import { parseWrite } from "../domain/write-schemas.js";
 import { buildMembership } from "../domain/writes/project-writes.js";
 
 export const PROJECT_ID = randomUUID();
-export const DEVICE_ID = randomUUID();
+const DEVICE_ID = randomUUID();
 export const USER = { id: randomUUID(), email: "manager@example.org", displayName: "Manager" };
 
 /** Returns 09:00 UTC on a day of January 2027. */

@@ -52,10 +52,10 @@ export async function startServer({ databaseUrl, photoDirectory, host, port, ...
   const app = await createApp({ ...appOptions, repositories, photoStore });
   const url = await app.listen({ host, port });
 
-  async function close() {
+  async function closeServer() {
     await drainRequests(app);
     await repositories.close();
   }
 
-  return { url, repositories, close };
+  return { url, repositories, close: closeServer };
 }

@@ -30,7 +30,9 @@ const NOTES = [
   "",
 ];
 
-/** Each line is walked by one worker every `intervalDays`. `skippedNumbers` missed the last walk. */
+/**
+ * Each line is walked by one worker every `intervalDays`. `skippedNumbers` missed the last walk.
+ */
 export const DEMO_LINES = [
   {
     name: "Ridge line",
@@ -88,7 +90,9 @@ const MARKERS = [
   { type: "other", code: "CAM-1", label: "Trail camera", notes: "", offset: [220, 330] },
 ];
 
-/** Returns the fields of the demo's 60 assets, each with its `line` and `number` if it is on one. */
+/**
+ * Returns the fields of the demo's 60 assets, each with its `line` and `number` if it is on one.
+ */
 export function buildDemoAssets(random) {
   function buildAsset({ offset, ...fields }) {
     return {

@@ -34,7 +34,7 @@ const PORTAL_HTML = "<!doctype html><title>Wi-Fi</title><p>Sign in to use this n
 export function createFaultInjector() {
   const faultsByName = new Map();
 
-  function enable(name, options = {}) {
+  function enableFault(name, options = {}) {
     if (!FAULT_NAMES.includes(name)) {
       throw new Error(`name must be one of ${FAULT_NAMES.join(", ")}, got ${name}`);
     }
@@ -112,7 +112,7 @@ export function createFaultInjector() {
   }
 
   const faults = {
-    enable,
+    enable: enableFault,
     disable: (name) => void faultsByName.delete(name),
     reset: () => faultsByName.clear(),
   };

@@ -37,7 +37,7 @@ export async function startFakeApi({ port = 0, host = "127.0.0.1", ...appOptions
   });
   const url = await app.listen({ port, host });
 
-  async function close() {
+  async function closeServer() {
     // A request under the timeout fault never finishes, so requests are not drained.
     app.server.close();
     app.server.closeAllConnections();
@@ -45,5 +45,5 @@ export async function startFakeApi({ port = 0, host = "127.0.0.1", ...appOptions
     await fs.rm(photoDirectory, { recursive: true, force: true, maxRetries: 3 });
   }
 
-  return { url, faults, repositories, photoDirectory, close };
+  return { url, faults, repositories, photoDirectory, close: closeServer };
 }

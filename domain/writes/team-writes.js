@@ -1,7 +1,7 @@
 import { addDuration, DAY_MS } from "../time.js";
 import { acceptWrite, refuseWrite } from "./outcomes.js";
 
-export const INVITE_LIFETIME_DAYS = 14;
+const INVITE_LIFETIME_DAYS = 14;
 
 /** Returns the role of `userId` in the project, or null if the user is not a current member. */
 export function getMemberRole(records, userId) {

@@ -63,7 +63,9 @@ export function findUniqueText(payload) {
   return JSON.stringify(payload).match(/Kōrero #\d+/)?.[0];
 }
 
-/** Returns whether a write removed a photo before its upload, in which case the server logs nothing. */
+/**
+ * Returns whether a write removed a photo before its upload, in which case the server logs nothing.
+ */
 export function isCancelledUpload({ entity, payload }, tables) {
   return entity === "photo" && !tables.photos.has(payload.id);
 }

@@ -8,7 +8,9 @@ import { Text } from "./Text.jsx";
 import { tones } from "./theme.js";
 import { useAnnouncement } from "./use-announcement.js";
 
-/** An input with its label above and its error below. It scrolls into view when an error appears. */
+/**
+ * An input with its label above and its error below. It scrolls into view when an error appears.
+ */
 export function Field({ label, error, children }) {
   const viewRef = useRef(null);
   const revealView = useContext(RevealViewContext);

@@ -3,7 +3,10 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { isStraySecondTap } from "./double-tap.js";
 
-/** A Pressable with an accessibility role, and the app's pressed and disabled looks. `onPress` gets no event. */
+/**
+ * A Pressable with an accessibility role, and the app's pressed and disabled looks. `onPress` gets
+ * no event.
+ */
 export function Touchable({ label, role = "button", disabled = false, style, onPress, ...props }) {
   const id = useId();
   return (

@@ -8,8 +8,8 @@ export const http = {
   adapter: "xhr",
 
   /**
-   * Returns the body that sends `text` with `Content-Encoding: gzip`. React Native compresses a text
-   * body that has this header. On Android it removes the header from a binary body.
+   * Returns the body that sends `text` with `Content-Encoding: gzip`. React Native compresses a
+   * text body that has this header. On Android it removes the header from a binary body.
    */
   createGzipBody: (text) => text,
 

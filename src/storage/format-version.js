@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** The store was written by a later release. Opening it could damage it. */
 export class FormatVersionError extends Error {

@@ -1,5 +1,5 @@
-// The fixture is what a phone holds under format version 1. Never regenerate it: a change that fails
-// these tests needs a migration.
+// The fixture is what a phone holds under format version 1. Never regenerate it: a change that
+// fails these tests needs a migration.
 
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";

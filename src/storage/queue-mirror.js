@@ -27,7 +27,9 @@ export function createQueueMirror({ files, directory }) {
       ).catch(ignoreStorageError);
     },
 
-    /** Never fails the save: the entry is already committed, and the next launch copies it again. */
+    /**
+     * Never fails the save: the entry is already committed, and the next launch copies it again.
+     */
     writeEntry(entry) {
       const path = getPath(entry.write.id);
       return runStorageOperation(`write ${path}`, () =>

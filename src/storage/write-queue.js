@@ -102,7 +102,9 @@ export async function openWriteQueue({ userStorage, files, directory }) {
       store.setState({ entries: [...getEntries(), entry], lastChange: { addedEntry: entry } });
     },
 
-    /** Replaces each photo in `photoIds` with the result of `getNextPhoto`, or drops it for null. */
+    /**
+     * Replaces each photo in `photoIds` with the result of `getNextPhoto`, or drops it for null.
+     */
     updatePhotos(photoIds, getNextPhoto) {
       const ids = new Set(photoIds);
       return updateEntries((entry) => {

@@ -67,7 +67,8 @@ export function createLocationStore({ services }) {
     if (userCount === 0) return endWatch();
 
     let access = await location.getAccess();
-    // A dismissed prompt is not repeated: Android's dialog itself causes a return to the foreground.
+    // A dismissed prompt is not repeated: Android's dialog itself causes a return to the
+    // foreground.
     if (access === "undetermined" && !hasRequestedAccess) {
       hasRequestedAccess = true;
       access = await location.requestAccess();

@@ -22,7 +22,8 @@ export async function joinProject(workspace, input) {
   try {
     await workspace.api.acceptInvite(invite);
   } finally {
-    // Also after a failure: if only the response was lost, the code is used and the user has joined.
+    // Also after a failure: if only the response was lost, the code is used and the user has
+    // joined.
     workspace.scheduler.resetBackoffAndSync();
   }
 }

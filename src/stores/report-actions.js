@@ -16,7 +16,10 @@ function waitForNextTask() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Builds the CSV of a report, oldest event first, in short steps so that the screen stays responsive. */
+/**
+ * Builds the CSV of a report, oldest event first, in short steps so that the screen stays
+ * responsive.
+ */
 export async function buildEventCsv({ project, filters, isFull, onProgress }) {
   const columns = isFull ? FULL_COLUMNS : STANDARD_COLUMNS;
   const columnNames = Object.keys(columns);
@@ -49,7 +52,10 @@ export async function shareEventCsv(workspace, options) {
   );
 }
 
-/** Resolves to base64 thumbnails by photo id. One that is not on the phone and cannot be downloaded is left out. */
+/**
+ * Resolves to base64 thumbnails by photo id. One that is not on the phone and cannot be downloaded
+ * is left out.
+ */
 export async function readThumbnails({ photoCache, services }, { photos, onProgress }) {
   const thumbnailsById = new Map();
   let isServerReachable = true;

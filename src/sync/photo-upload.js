@@ -23,8 +23,8 @@ async function uploadPhoto({ api, queue, syncStore, photoCache }, photo) {
     return queue.updatePhotos([photo.id], (current) => ({ ...current, ...fields }));
   }
 
-  // Android reports a missing file as a network error. The file is in the cache if an earlier upload
-  // succeeded and its result could not be stored.
+  // Android reports a missing file as a network error. The file is in the cache if an earlier
+  // upload succeeded and its result could not be stored.
   const localUri = await photoCache.findPath(photo, "full");
   if (!localUri) {
     await updatePhoto({ uploadState: "failed", failureCode: "missing_file" });

@@ -77,7 +77,9 @@ export function groupHeldEntries(entries) {
 
 const syncStatesByEntries = new WeakMap();
 
-/** Returns "refused", "waiting" or "synced" for a record. The index is built once per queue state. */
+/**
+ * Returns "refused", "waiting" or "synced" for a record. The index is built once per queue state.
+ */
 export function getRecordSyncState(entries, recordId) {
   if (!syncStatesByEntries.has(entries)) {
     const syncStates = new Map();

@@ -3,8 +3,9 @@ const STEP_DURATION_MS = 16;
 const HOLD_DURATION_MS = 800;
 
 /**
- * Moves one finger per `[start, end]` pair of `{ x, y }` points, with real touch events. The fingers
- * rest before they lift, and `onHold` runs while they rest. With `isFling`, they lift while moving.
+ * Moves one finger per `[start, end]` pair of `{ x, y }` points, with real touch events. The
+ * fingers rest before they lift, and `onHold` runs while they rest. With `isFling`, they lift while
+ * moving.
  */
 export async function moveFingers(page, strokes, { onHold, isFling = false } = {}) {
   const session = await page.context().newCDPSession(page);

@@ -10,7 +10,9 @@ export function createProjectRepository({ database }) {
   const runExclusively = createKeyedMutex();
 
   return {
-    /** Runs `callback(transaction)` with the project locked. The callback may run more than once. */
+    /**
+     * Runs `callback(transaction)` with the project locked. The callback may run more than once.
+     */
     runTransaction: (projectId, callback) =>
       runExclusively(projectId, () =>
         database.runTransaction(async (client) =>

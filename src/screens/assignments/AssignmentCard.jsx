@@ -17,7 +17,9 @@ import { StartButton } from "./StartButton.jsx";
 
 const NEXT_ASSET_COUNT = 2;
 
-/** An assignment in the Work list. The user's own open work also shows what is next, and "Start". */
+/**
+ * An assignment in the Work list. The user's own open work also shows what is next, and "Start".
+ */
 export function AssignmentCard({ assignment, nowMs }) {
   const { user } = useWorkspace();
   const project = useProject();

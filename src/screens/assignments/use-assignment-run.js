@@ -11,7 +11,9 @@ import {
 } from "../../stores/assignment-run.js";
 import { useAppStores, usePreference, useProject, useWorkspace } from "../../stores/hooks.js";
 
-/** Returns the `progress`, current `asset` and `order` of the run of an assignment, and its actions. */
+/**
+ * Returns the `progress`, current `asset` and `order` of the run of an assignment, and its actions.
+ */
 export function useAssignmentRun(assignment, nowMs) {
   const workspace = useWorkspace();
   const { location } = useAppStores();

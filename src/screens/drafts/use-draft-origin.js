@@ -8,9 +8,9 @@ import { useLocation, useWorkspace } from "../../stores/hooks.js";
 import { useLocationWatch } from "../location/use-location-watch.js";
 
 /**
- * Tracks the origin of the form at `path`: when and where it was filled in, as `{ occurredAt, fix }`.
- * A draft that is finished later, somewhere else, has that as its `resumedOrigin`. `getOrigin()`
- * returns it, or else the current time and fix.
+ * Tracks the origin of the form at `path`: when and where it was filled in, as `{ occurredAt, fix
+ * }`. A draft that is finished later, somewhere else, has that as its `resumedOrigin`.
+ * `getOrigin()` returns it, or else the current time and fix.
  */
 export function useDraftOrigin(path) {
   const { drafts, services } = useWorkspace();

@@ -3,7 +3,7 @@ import { formatDistance, formatDuration, formatWeight, joinParts } from "../shar
 import { EVENT_KIND_LABELS, TRAP_STATE_LABELS } from "../shared/labels.js";
 
 /** Returns "1 stoat" or "3 × mouse". Species are free text, so they are not pluralized. */
-export function formatCatch({ count, species }) {
+function formatCatch({ count, species }) {
   return `${count === 1 ? "1" : `${count} ×`} ${species.toLowerCase()}`;
 }
 

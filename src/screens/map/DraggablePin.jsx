@@ -11,7 +11,9 @@ import { PinShape } from "./PinShape.jsx";
 
 const TOUCH_PADDING = 16;
 
-/** A pin at the world `point` over a `useMap` map. `onDrop` receives the point where it is released. */
+/**
+ * A pin at the world `point` over a `useMap` map. `onDrop` receives the point where it is released.
+ */
 export function DraggablePin({ map, point: { x, y }, type, label, onDrop }) {
   const { liveCamera } = map;
   const { size } = map.viewport;

@@ -30,8 +30,8 @@ function getStartCamera(position, latestAsset) {
 }
 
 /**
- * A small map on which the user drags a pin, or presses and holds, to set `position`. The project's assets are
- * shown dimmed, except `assetId`, which the pin stands for.
+ * A small map on which the user drags a pin, or presses and holds, to set `position`. The project's
+ * assets are shown dimmed, except `assetId`, which the pin stands for.
  */
 export function PositionPicker({ position, assetId, pinType, pinLabel, onChange }) {
   const { user } = useWorkspace();

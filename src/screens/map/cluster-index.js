@@ -4,7 +4,7 @@ import { getBounds, toCoordinates, toWorldPoint } from "../../../domain/mercator
 import { FIELD_ZOOM, fitCamera, getWorldSize, MAX_ZOOM, TILE_SIZE } from "./camera.js";
 
 /** Assets closer than this many dp share a cluster. */
-export const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 44;
 
 // From FIELD_ZOOM on, only the square blocks of this many dp that the viewport touches are
 // clustered. Further out, clusters run along whole lines, and would regroup during a pan.
@@ -102,7 +102,9 @@ export function createClusterIndex(assets) {
   };
 }
 
-/** Returns `getIndex(assets)`, which creates an index only when an asset is added, removed or moved. */
+/**
+ * Returns `getIndex(assets)`, which creates an index only when an asset is added, removed or moved.
+ */
 export function createIndexCache() {
   let index = null;
   return function getIndex(assets) {

@@ -63,8 +63,9 @@ export function collectOverdueIds(assets, nowMs) {
 }
 
 /**
- * Returns the pins and clusters of a viewport, top first, as `{ x, y, assetIds, asset, overdueCount,
- * hasLabel }`. `asset` is null for a cluster. A pin has a label only where that covers nothing.
+ * Returns the pins and clusters of a viewport, top first, as `{ x, y, assetIds, asset,
+ * overdueCount, hasLabel }`. `asset` is null for a cluster. A pin has a label only where that
+ * covers nothing.
  *
  * @param {object} options
  * @param {object} options.index The result of `createClusterIndex`.

@@ -13,7 +13,9 @@ function getAbsenceMessage(photo, hasThumbnail) {
   return `${hasThumbnail ? "The full photo" : "This photo"} isn't on this phone. It downloads when you have signal.`;
 }
 
-/** One photo of the viewer, fitted to `bounds`. Its thumbnail shows until the full file is there. */
+/**
+ * One photo of the viewer, fitted to `bounds`. Its thumbnail shows until the full file is there.
+ */
 export function PhotoPage({ photo, bounds }) {
   const fullImage = usePhotoUri(photo, "full");
   const thumbnail = usePhotoUri(photo, "thumbnail");

@@ -22,7 +22,9 @@ const FAILURE_MESSAGES = {
   storageFull: "couldn't be saved. Free up some storage.",
 };
 
-/** Takes, picks, previews and removes the photos of a form. `savedPhotos` count toward `maxCount`. */
+/**
+ * Takes, picks, previews and removes the photos of a form. `savedPhotos` count toward `maxCount`.
+ */
 export function PhotosField({ form, savedPhotos, maxCount }) {
   const { system } = useServices();
   const photoCount = savedPhotos.length + form.photos.length;

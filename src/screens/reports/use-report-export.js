@@ -5,7 +5,9 @@ import { shareEventCsv } from "../../stores/report-actions.js";
 import { useSubmit } from "../shared/use-submit.js";
 import { shareProofOfWork } from "./proof/share-proof-of-work.js";
 
-/** Runs one export of a report at a time. `progress` is from 0 to 1 during it, and null otherwise. */
+/**
+ * Runs one export of a report at a time. `progress` is from 0 to 1 during it, and null otherwise.
+ */
 export function useReportExport({ filters, coverage }) {
   const workspace = useWorkspace();
   const project = useProject();

@@ -4,7 +4,9 @@ import { Text } from "../../components/Text.jsx";
 import { SubmitButton } from "./SubmitButton.jsx";
 import { useSubmit } from "./use-submit.js";
 
-/** Asks before an action. It closes when `onConfirm` succeeds, and shows the error when it fails. */
+/**
+ * Asks before an action. It closes when `onConfirm` succeeds, and shows the error when it fails.
+ */
 export function ConfirmSheet({
   title,
   message,

@@ -11,7 +11,10 @@ export function openPath(path) {
   router.navigate(path);
 }
 
-/** Goes back to `path`. If it is not in the stack, as under a restored draft, it replaces the screen. */
+/**
+ * Goes back to `path`. If it is not in the stack, as under a restored draft, it replaces the
+ * screen.
+ */
 export function returnToPath(path) {
   router.dismissTo(path);
 }

@@ -4,7 +4,8 @@ import { useCallback, useEffect, useState } from "react";
  * Calls `loadValue` when its identity changes, and again on `reloadValue()`.
  *
  * @param {() => Promise<unknown>} loadValue Memoized by the caller.
- * @returns {{ value: unknown, error: Error | undefined, isLoading: boolean, reloadValue: Function }}
+ * @returns {{ value: unknown, error: Error | undefined, isLoading: boolean, reloadValue: Function
+ * }}
  */
 export function useAsyncValue(loadValue) {
   const [result, setResult] = useState({});

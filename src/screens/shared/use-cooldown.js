@@ -3,7 +3,10 @@ import { useRef, useState } from "react";
 // Longer than the gap between the two taps of a double tap.
 const COOLDOWN_MS = 700;
 
-/** Returns `[isBlocked, runGuarded]`. `runGuarded(action)` ignores calls during and just after an action. */
+/**
+ * Returns `[isBlocked, runGuarded]`. `runGuarded(action)` ignores calls during and just after an
+ * action.
+ */
 export function useCooldown() {
   const [isBlocked, setIsBlocked] = useState(false);
   const isBlockedRef = useRef(false);

@@ -30,7 +30,7 @@ const WRITE_NOUNS = {
 };
 
 /** Returns the name of a queued write, such as "RR-13 catch". */
-export function describeEntry({ labels, write }) {
+function describeEntry({ labels, write }) {
   const noun =
     WRITE_NOUNS[getWriteAction(write)] ?? EVENT_KIND_LABELS[write.payload.kind]?.toLowerCase();
   return [labels.recordName || "Your", noun].filter(Boolean).join(" ");

@@ -1,38 +1,33 @@
 import { EmailField } from "../../components/EmailField.jsx";
-import { Sheet } from "../../components/Sheet.jsx";
 import { useProject, useWorkspace } from "../../stores/hooks.js";
 import { createInvite } from "../../stores/team-actions.js";
-import { SubmitButton } from "../shared/SubmitButton.jsx";
-import { useFeedback } from "../shared/use-feedback.js";
-import { useForm } from "../shared/use-form.js";
+import { FormSheet } from "../shared/FormSheet.jsx";
 import { RoleField } from "./RoleField.jsx";
 
 /** Creates an invite for an email address and a role. */
 export function InviteSheet({ onClose }) {
   const workspace = useWorkspace();
   const project = useProject();
-  const { showSuccess } = useFeedback();
-  const form = useForm({
-    initialValues: { email: "", role: "editor" },
-    async onSubmit(values) {
-      await createInvite(workspace, { ...values, projectId: project.id });
-      showSuccess("Now share the code with them");
-      onClose();
-    },
-  });
-
   return (
-    <Sheet
+    <FormSheet
       title="Invite someone"
+      initialValues={{ email: "", role: "editor" }}
+      submitLabel="Create invite code"
+      successMessage="Now share the code with them"
+      onSubmit={(values) => createInvite(workspace, { ...values, projectId: project.id })}
       onClose={onClose}
-      footer={<SubmitButton submission={form} label="Create invite code" />}
     >
-      <EmailField
-        placeholder="The address they sign in with"
-        autoComplete="off"
-        {...form.getTextProps("email")}
-      />
-      <RoleField {...form.getChoiceProps("role")} />
-    </Sheet>
+      {(form) => (
+        <>
+          {" "}
+          <EmailField
+            placeholder="The address they sign in with"
+            autoComplete="off"
+            {...form.getTextProps("email")}
+          />
+          <RoleField {...form.getChoiceProps("role")} />
+        </>
+      )}
+    </FormSheet>
   );
 }
