@@ -11,13 +11,17 @@ import { toTimestamp } from "./time.js";
 // PostgreSQL text and jsonb cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 const DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
+const NORMALIZED_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
 const TIMESTAMP_PATTERN =
   /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
-// Date.parse rolls 30 February over to March, so only a round trip detects it.
+// Date.parse rolls 30 February over to March, so the day of the month is compared afterwards.
 function isCalendarDate(date) {
-  const timeMs = Date.parse(date);
-  return DATE_PATTERN.test(date) && !Number.isNaN(timeMs) && toTimestamp(timeMs).startsWith(date);
+  return DATE_PATTERN.test(date) && new Date(date).getUTCDate() === Number(date.slice(8));
+}
+
+function normalizeTimestamp(text) {
+  return NORMALIZED_TIMESTAMP_PATTERN.test(text) ? text : toTimestamp(Date.parse(text));
 }
 
 /** Builds a schema for trimmed text that may be empty. */
@@ -63,7 +67,7 @@ export const timestampSchema = v.pipe(
     (text) => TIMESTAMP_PATTERN.test(text) && isCalendarDate(text.slice(0, 10)),
     "Expected an ISO 8601 timestamp with a valid date and a UTC offset",
   ),
-  v.transform((text) => toTimestamp(Date.parse(text))),
+  v.transform(normalizeTimestamp),
 );
 
 export const latitudeSchema = buildNumberSchema(-90, 90, "Place the pin on the map");

@@ -2,6 +2,27 @@ import { getCodeKey } from "../../../domain/asset-codes.js";
 import { CHECK_KINDS } from "../../../domain/constants.js";
 import { buildInsertSql, buildSelectList, buildUpsertSql } from "./tables.js";
 
+// Most assets in a push change only through a check, so only those two columns are sent for them.
+function splitAssetRows(rows, auditEntries) {
+  const editedIds = new Set(
+    auditEntries.filter((entry) => entry.entity === "asset").map((entry) => entry.recordId),
+  );
+  return {
+    assets: rows
+      .filter((row) => editedIds.has(row.id))
+      .map((row) => ({ ...row, codeKey: getCodeKey(row.code) })),
+    checked_assets: rows
+      .filter((row) => !editedIds.has(row.id))
+      .map(({ id, lastCheckAt, revision }) => ({ id, lastCheckAt, revision })),
+  };
+}
+
+function buildLastCheckUpdateSql(parameter) {
+  return `UPDATE assets SET last_check_at = record."lastCheckAt", revision = record.revision
+    FROM json_to_recordset(${parameter}) AS record (id uuid, "lastCheckAt" timestamptz, revision bigint)
+    WHERE assets.id = record.id`;
+}
+
 /** Resolves to the role of a current member, or null. `client` is a pool or a connection. */
 export async function queryRole(client, { projectId, userId }) {
   const { rows } = await client.query(
@@ -23,26 +44,29 @@ export async function openProjectTransaction({ client, projectId }) {
 
   const [storedProject = null] = await selectRows("projects", "id = $1 FOR UPDATE", [projectId]);
 
+  function buildSaveSql(name, parameter) {
+    if (name === "checked_assets") return buildLastCheckUpdateSql(parameter);
+    // A project that did not exist was not locked, so a concurrent create must fail its insert.
+    const isInsertOnly = name === "audit_log" || storedProject === null;
+    return isInsertOnly ? buildInsertSql(name, parameter) : buildUpsertSql(name, parameter);
+  }
+
   // One statement saves every table: the role triggers depend on it, and it is one round trip.
   async function saveRows({ writerId, project, rowsByCollection, auditEntries }) {
-    const tables = Object.entries({
+    const rowGroups = Object.entries({
       projects: [project],
       ...rowsByCollection,
-      assets: rowsByCollection.assets.map((row) => ({ ...row, codeKey: getCodeKey(row.code) })),
+      ...splitAssetRows(rowsByCollection.assets, auditEntries),
       audit_log: auditEntries,
     }).filter(([, rows]) => rows.length > 0);
 
-    const statements = tables.map(([table], index) => {
-      // A project that did not exist was not locked, so a concurrent create must fail its insert.
-      const isInsertOnly = table === "audit_log" || storedProject === null;
-      const buildSql = isInsertOnly ? buildInsertSql : buildUpsertSql;
-      return `saved_${table} AS (${buildSql(table, `$${index + 1}`)})`;
-    });
-
+    const statements = rowGroups.map(
+      ([name], index) => `saved_${name} AS (${buildSaveSql(name, `$${index + 1}`)})`,
+    );
     await client.query("SELECT set_config('traptally.user_id', $1, true)", [writerId]);
     await client.query(
       `WITH ${statements.join(", ")} SELECT`,
-      tables.map(([, rows]) => JSON.stringify(rows)),
+      rowGroups.map(([, rows]) => JSON.stringify(rows)),
     );
   }
 

@@ -60,7 +60,8 @@ export function createChangeSet({ transaction, stored, receivedAt }) {
     for (const collection of COLLECTIONS) {
       rowsByCollection[collection] = listChangedRecords(collection).map((record) => {
         revision += 1;
-        return { ...record, revision };
+        // V8 is several times slower at an object literal in which a key follows a spread.
+        return Object.assign({}, record, { revision });
       });
     }
     const project = { ...records.project, revision };
