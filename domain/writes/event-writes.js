@@ -1,5 +1,6 @@
 import { advanceLastCheckAt, getLastCheckAt } from "../checks.js";
 import { isWithinEditWindow } from "../permissions.js";
+import { getEventDistanceM } from "../position.js";
 import { acceptMerge } from "./merge-fields.js";
 import { acceptWrite, refuseWrite } from "./outcomes.js";
 
@@ -30,6 +31,8 @@ export function applyEventCreate({ records, payload, user, deviceId, deviceTime,
       `assetId ${event.assetId} is not in project ${event.projectId}`,
     );
   }
+  // Filled in if the payload omits it, so that a later move of the asset cannot change it.
+  event.assetDistanceM = getEventDistanceM(event, asset);
   return acceptWrite({
     events: [event],
     assets: listAssetChanges(asset, advanceLastCheckAt(asset.lastCheckAt, event)),

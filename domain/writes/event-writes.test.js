@@ -71,3 +71,7 @@ test("refuses a note edit that was made after 24 hours", () => {
   );
   assert.equal(applyToHistory(item).outcome.reason, "edit_window_expired");
 });
+
+test("stores the distance from the asset for an event that omits it", () => {
+  assert.equal(addEvent({ lat: ASSET.lat + 0.001 }).outcome.changes.events[0].assetDistanceM, 111);
+});
