@@ -54,6 +54,24 @@ export const RECORDING_SCENES = {
     },
   },
 
+  "resume a draft": {
+    account: "workerA",
+    async run(
+      { captureScreen, openAsset, openProject, pressControls, typeText },
+      { projectId, pushWrite },
+    ) {
+      await openAsset("RR-13");
+      await pressControls("Log check");
+      await typeText("Notes", "Lid was loose.");
+      await pressControls("Close", "Keep draft");
+      await pushWrite("project.update", { id: projectId, archived: true });
+      await openProject();
+      await captureScreen("map-banners");
+      await pressControls(/^Unfinished/);
+      await captureScreen("log-resumed-draft");
+    },
+  },
+
   "edit an asset": {
     account: "workerA",
     async run({ captureScreen, openAsset, pressControls, typeText }) {

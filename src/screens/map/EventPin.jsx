@@ -13,7 +13,12 @@ export function EventPin({ event, viewport: { camera, size } }) {
   return (
     <View
       accessible
-      style={{ position: "absolute", left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height }}
+      style={{
+        position: "absolute",
+        left: x - PIN_SIZE.width / 2,
+        top: y - PIN_SIZE.height,
+        zIndex: 3,
+      }}
     >
       <PinShape
         type="other"

@@ -23,9 +23,10 @@ function getBadge({ isOverdue, isCheckedToday }) {
 export function MapMarker({ marker, nowMs, isDimmed = false, onPress }) {
   const { x, y, asset, assetIds, overdueCount, hasLabel } = marker;
   const status = useMemo(() => asset && getCheckStatus(asset, nowMs), [asset, nowMs]);
-  const corner = asset
+  // A cluster is drawn above the pins, so that its count stays readable.
+  const placement = asset
     ? { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height }
-    : { left: x - CLUSTER_SIZE / 2, top: y - CLUSTER_SIZE / 2 };
+    : { left: x - CLUSTER_SIZE / 2, top: y - CLUSTER_SIZE / 2, zIndex: 1 };
 
   return (
     <View
@@ -41,7 +42,7 @@ export function MapMarker({ marker, nowMs, isDimmed = false, onPress }) {
       onAccessibilityAction={onPress}
       // On iOS a double tap sends this event, and not the "activate" action.
       onAccessibilityTap={onPress}
-      style={[corner, { position: "absolute", opacity: isDimmed ? DIMMED_OPACITY : 1 }]}
+      style={[placement, { position: "absolute", opacity: isDimmed ? DIMMED_OPACITY : 1 }]}
     >
       {asset ? (
         <PinShape

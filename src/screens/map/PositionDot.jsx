@@ -17,6 +17,7 @@ function getCircleStyle({ x, y }, radius) {
     height: 2 * radius,
     borderRadius: radius,
     pointerEvents: "none",
+    zIndex: 2,
   };
 }
 
