@@ -2,7 +2,7 @@ import { attachDemoPhotos } from "./recording-scenes.js";
 
 export const ACCOUNT_SCENES = {
   "first use": {
-    async run({ context, captureScreen, pressControls, typeText, waitForText }) {
+    async runScene({ context, captureScreen, pressControls, typeText, waitForText }) {
       await waitForText("TrapTally");
       await captureScreen("sign-in");
       await context.setOffline(true);
@@ -36,7 +36,7 @@ export const ACCOUNT_SCENES = {
 
   settings: {
     account: "manager",
-    async run({ context, captureScreen, getControl, pressControls }) {
+    async runScene({ context, captureScreen, getControl, pressControls }) {
       await pressControls("Settings");
       await captureScreen("settings");
       await pressControls("Change password", "Save password");
@@ -62,7 +62,7 @@ export const ACCOUNT_SCENES = {
   },
 
   "unreadable storage": {
-    async run({ context, captureScreen, launchApp, waitForText }) {
+    async runScene({ context, captureScreen, launchApp, waitForText }) {
       await context.addInitScript(() => delete IDBObjectStore.prototype.get);
       await launchApp();
       await waitForText("Couldn't open your records");
@@ -72,7 +72,7 @@ export const ACCOUNT_SCENES = {
 
   "lost access": {
     account: "workerA",
-    async run(phone, { faults, pushWrite, sessions }) {
+    async runScene(phone, { faults, pushWrite, sessions }) {
       const { context, captureScreen, pressControls, waitForText } = phone;
       await phone.openAsset("RR-13", "log");
       await context.setOffline(true);

@@ -39,7 +39,7 @@ async function captureScene(browser, { size, name, scene }) {
     outputDirectory: path.join(OUTPUT_DIRECTORY, size),
   });
   try {
-    await scene.run(phone, demo);
+    await scene.runScene(phone, demo);
     if (phone.errors.length > 0) throw phone.errors[0];
     console.log(`${size}: ${name}`);
   } catch (error) {

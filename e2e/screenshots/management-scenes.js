@@ -19,7 +19,7 @@ async function printProofOfWork({ context, page, pressControls, outputDirectory 
 export const MANAGEMENT_SCENES = {
   "work a line": {
     account: "workerA",
-    async run({ captureScreen, pressControls }) {
+    async runScene({ captureScreen, pressControls }) {
       await pressControls(/^Rimu Ridge/, "Work");
       await captureScreen("work");
       await pressControls("Start");
@@ -39,7 +39,7 @@ export const MANAGEMENT_SCENES = {
 
   "assign work": {
     account: "manager",
-    async run({ captureScreen, pressControls }) {
+    async runScene({ captureScreen, pressControls }) {
       await pressControls(/^Rimu Ridge/, "Work");
       await captureScreen("work-everyone");
       await pressControls(/^Ridge line/);
@@ -57,7 +57,7 @@ export const MANAGEMENT_SCENES = {
 
   "report and audit": {
     account: "client",
-    async run(phone, { findAsset, pushWrite }) {
+    async runScene(phone, { findAsset, pushWrite }) {
       const { context, captureScreen, getControl, pressControls } = phone;
       await pressControls(/^Rimu Ridge/, "Reports");
       await captureScreen("reports");
@@ -87,7 +87,7 @@ export const MANAGEMENT_SCENES = {
 
   "manage the team": {
     account: "manager",
-    async run({ captureScreen, pressControls, typeText }) {
+    async runScene({ captureScreen, pressControls, typeText }) {
       await pressControls(/^Rimu Ridge/, "Team", "Invite");
       await typeText("Email", "crew@example.org");
       await captureScreen("team-invite");

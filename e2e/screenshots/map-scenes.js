@@ -1,7 +1,7 @@
 export const MAP_SCENES = {
   "find assets": {
     account: "manager",
-    async run({ captureScreen, pressControls, typeText, waitForText }) {
+    async runScene({ captureScreen, pressControls, typeText, waitForText }) {
       await pressControls(/^Rimu Ridge/);
       await captureScreen("map-overview");
       await pressControls("Follow my position");
@@ -27,7 +27,7 @@ export const MAP_SCENES = {
   "map without tiles or location": {
     account: "workerA",
     position: null,
-    async run({ context, captureScreen, pressControls }) {
+    async runScene({ context, captureScreen, pressControls }) {
       await context.setOffline(true);
       await pressControls(/^Rimu Ridge/);
       await captureScreen("map-grid");

@@ -15,7 +15,7 @@ export async function attachDemoPhotos({ attachPhotos, getControl }) {
 export const RECORDING_SCENES = {
   "log a catch offline": {
     account: "workerA",
-    async run(phone) {
+    async runScene(phone) {
       const { context, captureScreen, openAsset, pressControls, typeText } = phone;
       await captureScreen("projects");
       await openAsset("RR-13");
@@ -56,7 +56,7 @@ export const RECORDING_SCENES = {
 
   "resume a draft": {
     account: "workerA",
-    async run(
+    async runScene(
       { captureScreen, openAsset, openProject, pressControls, typeText },
       { projectId, pushWrite },
     ) {
@@ -74,7 +74,7 @@ export const RECORDING_SCENES = {
 
   "edit an asset": {
     account: "workerA",
-    async run({ captureScreen, openAsset, pressControls, typeText }) {
+    async runScene({ captureScreen, openAsset, pressControls, typeText }) {
       await openAsset("RR-13");
       await pressControls("Edit notes");
       await captureScreen("asset-notes");
@@ -89,7 +89,7 @@ export const RECORDING_SCENES = {
 
   "failed photos": {
     account: "workerA",
-    async run(phone, { faults }) {
+    async runScene(phone, { faults }) {
       faults.enable("photoStoreError");
       await phone.openAsset("RR-13", "log");
       await attachDemoPhotos(phone);

@@ -66,7 +66,7 @@ function scaleFonts(fontScale) {
   }
 }
 
-/** Opens a browser phone for a scene of `{ account, position, run }`, signed in as `account`. */
+/** Opens a browser phone for a scene of `{ account, position, runScene }`, signed in as `account`. */
 export async function createScenePhone(
   browser,
   { demo, scene, viewport, fontScale, outputDirectory },

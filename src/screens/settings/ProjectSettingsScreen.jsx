@@ -58,7 +58,7 @@ function ProjectOptions({ project }) {
           confirmLabel={option.label}
           cancelLabel="Not now"
           isDestructive={option.isDestructive}
-          onConfirm={option.run}
+          onConfirm={option.runAction}
           onClose={() => setOption(null)}
         />
       )}

@@ -13,10 +13,10 @@ export function describeProjectState({ role, archived, deletionRequestedAt }) {
   return archived ? "Archived" : "In use";
 }
 
-/** Returns what the user can do with a project, as `{ label, description, isDestructive, run }`. */
+/** Returns what the user can do with a project, as `{ label, description, isDestructive, runAction }`. */
 export function listProjectOptions(workspace, { id, role, archived, deletionRequestedAt }) {
   function buildUpdate(fields, option) {
-    return { ...option, run: () => updateProject(workspace, { id, fields }) };
+    return { ...option, runAction: () => updateProject(workspace, { id, fields }) };
   }
 
   if (role === null) {
@@ -25,7 +25,7 @@ export function listProjectOptions(workspace, { id, role, archived, deletionRequ
         label: "Remove from this phone",
         description: "Deletes this phone's copy. Unsynced work is kept.",
         isDestructive: true,
-        run: () => removeProjectCopy(workspace, id),
+        runAction: () => removeProjectCopy(workspace, id),
       },
     ];
   }

@@ -21,7 +21,7 @@ export function WarningCard({ warning }) {
   const actions = listWarningActions(useWorkspace(), warning);
   const [actionToConfirm, setActionToConfirm] = useState(null);
   const submission = useSubmit((action) =>
-    action.confirmation ? setActionToConfirm(action) : action.run(),
+    action.confirmation ? setActionToConfirm(action) : action.runAction(),
   );
 
   return (
@@ -47,7 +47,7 @@ export function WarningCard({ warning }) {
           title="Discard for good?"
           message={actionToConfirm.confirmation}
           confirmLabel="Discard for good"
-          onConfirm={actionToConfirm.run}
+          onConfirm={actionToConfirm.runAction}
           onClose={() => setActionToConfirm(null)}
         />
       )}

@@ -10,37 +10,40 @@ const LINKED_ENTITIES = ["asset", "event", "assignment"];
 
 function listEntryActions(workspace, { entries, heldEntries }) {
   return [
-    { label: "Export CSV", run: () => shareQueueExport(workspace, [...entries, ...heldEntries]) },
-    { label: "Retry", run: () => retryEntries(workspace, entries) },
+    {
+      label: "Export CSV",
+      runAction: () => shareQueueExport(workspace, [...entries, ...heldEntries]),
+    },
+    { label: "Retry", runAction: () => retryEntries(workspace, entries) },
     {
       label: "Discard",
       confirmation:
         "This unsent work and its photos will be deleted from this phone for good. Export it first if you may need it.",
-      run: () => discardEntries(workspace, entries),
+      runAction: () => discardEntries(workspace, entries),
     },
   ];
 }
 
 function listPhotoActions(workspace, { photos }) {
-  const actions = [{ label: "Retry", run: () => retrySync(workspace) }];
+  const actions = [{ label: "Retry", runAction: () => retrySync(workspace) }];
   if (photos.every((photo) => photo.uploadState === "failed")) {
     actions.push({
       label: "Discard",
       confirmation: "These photos will never reach your team. Their records are kept.",
-      run: () => discardQueuedPhotos(workspace, photos),
+      runAction: () => discardQueuedPhotos(workspace, photos),
     });
   }
   return actions;
 }
 
 function listNoticeActions(workspace, { id, projectId, entity, recordId }) {
-  const actions = [{ label: "Dismiss", run: () => workspace.syncStore.dismissNotice(id) }];
+  const actions = [{ label: "Dismiss", runAction: () => workspace.syncStore.dismissNotice(id) }];
   const project = workspace.projectStore.getProject(projectId);
   if (project && LINKED_ENTITIES.includes(entity)) {
     const noun = ASSET_TYPE_NOUNS[project.assets.get(recordId)?.type] ?? entity;
     actions.unshift({
       label: `Open ${noun}`,
-      run: () => openPath(getProjectPath(projectId, `${entity}s/${recordId}`)),
+      runAction: () => openPath(getProjectPath(projectId, `${entity}s/${recordId}`)),
     });
   }
   return actions;
@@ -48,13 +51,13 @@ function listNoticeActions(workspace, { id, projectId, entity, recordId }) {
 
 function listRemovalActions(workspace, notice) {
   return [
-    { label: "Export my records", run: () => shareOwnEvents(workspace, notice.projectId) },
+    { label: "Export my records", runAction: () => shareOwnEvents(workspace, notice.projectId) },
     ...listNoticeActions(workspace, notice),
   ];
 }
 
 function listSettingsActions({ services }) {
-  return [{ label: "Open settings", run: services.system.openSettings }];
+  return [{ label: "Open settings", runAction: services.system.openSettings }];
 }
 
 const ACTION_LISTERS = {
@@ -68,7 +71,7 @@ const ACTION_LISTERS = {
   storage_failed: listSettingsActions,
 };
 
-/** Returns the user's next steps for a warning, as `{ label, run, confirmation }`. */
+/** Returns the user's next steps for a warning, as `{ label, runAction, confirmation }`. */
 export function listWarningActions(workspace, warning) {
   return ACTION_LISTERS[warning.code]?.(workspace, warning) ?? [];
 }
